@@ -1,0 +1,93 @@
+import * as v from 'valibot';
+
+import { calendarDate, instant, maybeNumber, maybePhenomenon } from './fields';
+import type { Phenomenon } from './phenomena';
+import { inTallinn } from './time';
+import { COMPASS } from './wind';
+
+/** A date's night comes before its day. */
+export const PERIODS = ['night', 'day'] as const;
+export const PLACES = ['Harku', 'Jõhvi', 'Tartu', 'Pärnu', 'Kuressaare', 'Türi'] as const;
+
+export type Period = (typeof PERIODS)[number];
+export type Place = (typeof PLACES)[number];
+
+const RegionNoteSchema = v.object({
+  place: v.picklist(PLACES),
+  period: v.picklist(PERIODS),
+  phenomenon: maybePhenomenon,
+  /** The feed gives a minimum by night and a maximum by day. */
+  tempMinC: maybeNumber,
+  tempMaxC: maybeNumber,
+});
+
+const InlandWindSchema = v.object({
+  directions: v.union([v.array(v.picklist(COMPASS)), v.literal('variable')]),
+  minMs: maybeNumber,
+  maxMs: maybeNumber,
+  gustMs: maybeNumber,
+});
+
+export const ForecastDaySchema = v.object({
+  date: calendarDate,
+  nightMinC: maybeNumber,
+  nightMaxC: maybeNumber,
+  dayMinC: maybeNumber,
+  dayMaxC: maybeNumber,
+  nightPhenomenon: maybePhenomenon,
+  dayPhenomenon: maybePhenomenon,
+  /** Over night and day together. */
+  windMinMs: maybeNumber,
+  windMaxMs: maybeNumber,
+  gustMs: maybeNumber,
+  nightWind: v.optional(InlandWindSchema),
+  dayWind: v.optional(InlandWindSchema),
+  regions: v.array(RegionNoteSchema),
+  /** When this version was first received: the feed has no issue time. */
+  issuedAt: instant,
+  fetchedAt: instant,
+});
+
+export type RegionNote = v.InferOutput<typeof RegionNoteSchema>;
+export type InlandWind = v.InferOutput<typeof InlandWindSchema>;
+export type ForecastDay = v.InferOutput<typeof ForecastDaySchema>;
+
+/** The facts of one paragraph. */
+export interface HalfDay {
+  phenomenon?: Phenomenon;
+  minC?: number;
+  maxC?: number;
+  wind?: InlandWind;
+  regions: RegionNote[];
+}
+
+export function halfDay(day: ForecastDay, period: Period): HalfDay {
+  return {
+    phenomenon: day[`${period}Phenomenon`],
+    minC: day[`${period}MinC`],
+    maxC: day[`${period}MaxC`],
+    wind: day[`${period}Wind`],
+    regions: day.regions.filter((region) => region.period === period),
+  };
+}
+
+export function daysAhead(days: readonly ForecastDay[], now: number): ForecastDay[] {
+  const today = inTallinn(now).date;
+  return days.filter((day) => day.date >= today);
+}
+
+function contentOf(days: readonly ForecastDay[]): string {
+  // The schema puts the fields in one order, wherever the days came from.
+  const ordered = v.parse(v.array(ForecastDaySchema), days);
+  return JSON.stringify(ordered.map(({ issuedAt, fetchedAt, ...content }) => content));
+}
+
+/** A forecast that has not changed keeps the time at which it was first received. */
+export function keepIssueTime(
+  fresh: ForecastDay[],
+  known: readonly ForecastDay[] = [],
+): ForecastDay[] {
+  const issuedAt = known[0]?.issuedAt;
+  if (issuedAt === undefined || contentOf(fresh) !== contentOf(known)) return fresh;
+  return fresh.map((day) => ({ ...day, issuedAt }));
+}

@@ -1,0 +1,14 @@
+export type Limits = readonly [min: number, max: number];
+
+/** What is physically possible, with a wide margin. A value outside its limits is missing. */
+export const LIMITS = {
+  airC: [-60, 50],
+  waterC: [-3, 40],
+  windMs: [0, 75],
+  degrees: [0, 360],
+  humidityPct: [0, 100],
+  pressureHpa: [870, 1090],
+  visibilityKm: [0, 200],
+  uvIndex: [0, 15],
+  precipMm: [0, 200],
+} as const satisfies Record<string, Limits>;

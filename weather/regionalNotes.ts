@@ -1,0 +1,50 @@
+import type { HalfDay, Place } from './forecast';
+import type { Phenomenon } from './phenomena';
+
+const NOTABLE_DIFFERENCE_C = 3;
+
+export interface SkyNote {
+  phenomenon: Phenomenon;
+  places: Place[];
+}
+
+export interface TemperatureNote {
+  side: 'colder' | 'warmer';
+  places: Place[];
+  minC: number;
+  maxC: number;
+}
+
+/** Places whose phenomenon is not the national one, grouped by phenomenon. */
+export function skyNotes({ phenomenon: national, regions }: HalfDay): SkyNote[] {
+  const notes = new Map<Phenomenon, Place[]>();
+  for (const { phenomenon, place } of regions) {
+    if (phenomenon && phenomenon !== national) {
+      notes.set(phenomenon, [...(notes.get(phenomenon) ?? []), place]);
+    }
+  }
+  return Array.from(notes, ([phenomenon, places]) => ({ phenomenon, places }));
+}
+
+/** Places that are 3° or more from the middle of the national range. */
+export function temperatureNotes({ minC, maxC, regions }: HalfDay): TemperatureNote[] {
+  if (minC === undefined || maxC === undefined) return [];
+  const middle = (minC + maxC) / 2;
+  const figures = regions.flatMap(({ place, tempMinC, tempMaxC }) => {
+    const tempC = tempMinC ?? tempMaxC;
+    return tempC === undefined ? [] : [{ place, tempC }];
+  });
+
+  return (['colder', 'warmer'] as const).flatMap((side) => {
+    const sign = side === 'colder' ? -1 : 1;
+    const group = figures.filter(({ tempC }) => sign * (tempC - middle) >= NOTABLE_DIFFERENCE_C);
+    if (group.length === 0) return [];
+    const temperatures = group.map(({ tempC }) => tempC);
+    return {
+      side,
+      places: group.map(({ place }) => place),
+      minC: Math.min(...temperatures),
+      maxC: Math.max(...temperatures),
+    };
+  });
+}
