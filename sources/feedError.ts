@@ -1,0 +1,12 @@
+export type FailureKind = 'network' | 'timeout' | 'status' | 'oversized' | 'malformed';
+
+/** Any way in which a source can fail. The message is one line that names the cause. */
+export class FeedError extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'FeedError';
+  }
+}
