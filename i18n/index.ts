@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and without it i18next picks the wrong Russian forms.
+import 'intl-pluralrules';
+
+import { createInstance, type TFunction } from 'i18next';
+
+import type { PressureUnit, WindUnit } from '@/weather/units';
+
+import { en } from './en';
+import { et } from './et';
+import type { Language } from './languages';
+import { ru } from './ru';
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en }, et: { translation: et }, ru: { translation: ru } },
+  initAsync: false,
+  // The results are drawn as text and never read as markup.
+  interpolation: { escapeValue: false },
+});
+
+export interface ReaderChoices {
+  language: Language;
+  windUnit: WindUnit;
+  pressureUnit: PressureUnit;
+}
+
+/** All that is needed to word a value for one reader. */
+export interface Locale extends ReaderChoices {
+  t: TFunction;
+}
+
+export function localeFor({ language, windUnit, pressureUnit }: ReaderChoices): Locale {
+  return { language, windUnit, pressureUnit, t: i18n.getFixedT(language) };
+}
