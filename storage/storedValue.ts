@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { pack, unpack } from './format';
+
+export interface StoredState<T> {
+  value: T;
+  /** The last write failed: the value is in memory only. */
+  unsaved: boolean;
+}
+
+export interface StoredValue<T> {
+  store: StoreApi<StoredState<T>>;
+  /** Rejects when the device's storage cannot be read, which is not the same as empty. */
+  load: () => Promise<void>;
+  get: () => T;
+  /** Applies at once and saves in the background. Throws until a load has succeeded. */
+  set: (value: T) => void;
+  save: () => Promise<void>;
+}
+
+/** `revive` turns anything, nothing included, into a valid value. */
+export function storedValue<T>(key: string, revive: (data: unknown) => T): StoredValue<T> {
+  const store = createStore<StoredState<T>>(() => ({ value: revive(undefined), unsaved: false }));
+  let loaded = false;
+
+  const get = (): T => store.getState().value;
+
+  async function load(): Promise<void> {
+    store.setState({ value: revive(unpack(await AsyncStorage.getItem(key))), unsaved: false });
+    loaded = true;
+  }
+
+  async function save(): Promise<void> {
+    if (!loaded) return;
+    try {
+      await AsyncStorage.setItem(key, pack(get()));
+      store.setState({ unsaved: false });
+    } catch {
+      store.setState({ unsaved: true });
+    }
+  }
+
+  function set(value: T): void {
+    if (!loaded) throw new Error(`${key} was changed before it was loaded`);
+    store.setState({ value });
+    void save();
+  }
+
+  return { store, load, get, set, save };
+}
