@@ -1,0 +1,1 @@
+export { CountiesScreen as default } from '@/features/settings/CountiesScreen';

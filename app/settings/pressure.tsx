@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceScreen } from '@/features/settings/ChoiceScreen';
+
+export default function PressureRoute(): ReactNode {
+  return <ChoiceScreen setting="pressureUnit" />;
+}

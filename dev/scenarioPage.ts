@@ -1,0 +1,27 @@
+import { SOURCE_BY_URL } from './standIn';
+import { FAULTS, type Scenario, ScenarioSchema } from './standIn/scenario';
+import { escapeXml } from './standIn/xml';
+
+function control(name: string, value: string): string {
+  if (![...SOURCE_BY_URL.values()].some((source) => source === name)) {
+    return `<input name="${name}" value="${escapeXml(value)}">`;
+  }
+  const options = ['', ...FAULTS].map(
+    (fault) => `<option${fault === value ? ' selected' : ''}>${fault}</option>`,
+  );
+  return `<select name="${name}">${options.join('')}</select>`;
+}
+
+/** A form for changing the scenario while the app runs. */
+export function scenarioPage(scenario: Scenario): string {
+  const names = Object.keys(ScenarioSchema.entries) as (keyof Scenario)[];
+  return `<!DOCTYPE html>
+<html lang="en"><meta charset="utf-8"><title>Selge sample data</title>
+<style>body { font: 18px system-ui; max-width: 26em; margin: 2em auto } label { display: grid; grid-template-columns: 1fr 1fr; margin: .6em 0 }</style>
+<h1>Sample data</h1>
+<p>An empty field follows the season. Apply, then refresh in <a href="/">the app</a>.</p>
+<form method="post">
+${names.map((name) => `<label>${name} ${control(name, String(scenario[name] ?? ''))}</label>`).join('\n')}
+<button>Apply</button>
+</form></html>`;
+}

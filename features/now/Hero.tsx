@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as Span, View } from 'react-native';
+
+import { Display, useDisplaySize } from '@/components/Display';
+import { Text } from '@/components/Text';
+import { FONT, HERO_SIZE } from '@/components/theme';
+import { WeatherIcon } from '@/components/WeatherIcon';
+import { useLocale } from '@/hooks/useLocale';
+import { formatTemperature, formatTenths, MISSING } from '@/i18n/numbers';
+import { feelsLike } from '@/weather/feelsLike';
+import type { Readings } from '@/weather/observation';
+
+const ICON_EMS = 100 / HERO_SIZE;
+/** The icon and the widest figure, "−28.4°". */
+const WIDTH_EMS = ICON_EMS + 2.9;
+
+export function Hero({ readings, night }: { readings: Readings; night: boolean }): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const size = useDisplaySize(HERO_SIZE, WIDTH_EMS);
+  const { tempC, phenomenon } = readings;
+  const figure = tempC === undefined ? undefined : formatTenths(locale, tempC);
+  const feels = t('now.feelsLike', { value: formatTemperature(feelsLike(readings)) });
+
+  return (
+    <>
+      <View
+        accessible
+        role="group"
+        aria-label={`${t('now.temperature')} ${figure ? `${figure}°` : t('common.noData')}`}
+        style={styles.row}
+      >
+        {phenomenon && <WeatherIcon phenomenon={phenomenon} night={night} size={size * ICON_EMS} />}
+        {figure ? (
+          <Display size={size}>
+            {figure.slice(0, -2)}
+            <Span allowFontScaling={false} style={{ fontFamily: FONT, fontSize: size / 2 }}>
+              {figure.slice(-2)}
+            </Span>
+            °
+          </Display>
+        ) : (
+          <Display size={size}>{MISSING}</Display>
+        )}
+      </View>
+      <Text centred>{phenomenon ? `${t(`phenomena.${phenomenon}.label`)}. ${feels}` : feels}</Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    marginVertical: 6,
+  },
+});

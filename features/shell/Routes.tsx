@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { useTheme } from '@/components/theme';
+import { useSetting } from '@/hooks/useSetting';
+import { forecastQuery, observationsQuery } from '@/storage/queries';
+
+import { preloadStations } from '../stations/StationsScreen';
+import { UnsavedBanner } from './UnsavedBanner';
+
+const AFTER_ONBOARDING = ['(tabs)', 'stations', 'station/[id]', 'settings', '+not-found'];
+
+/** A stack with no header and no page transition. */
+export function PlainStack({ children }: { children?: ReactNode }): ReactNode {
+  const contentStyle = { backgroundColor: useTheme().colours.ground };
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'none', contentStyle }}>
+      {children}
+    </Stack>
+  );
+}
+
+export function Routes(): ReactNode {
+  const onboarded = useSetting('onboarded');
+
+  // Both feeds stay fresh whichever screen is open, so both are there when the network is not.
+  useQuery({ ...observationsQuery, notifyOnChangeProps: [] });
+  useQuery({ ...forecastQuery, notifyOnChangeProps: [] });
+  useEffect(() => preloadStations(), []);
+
+  return (
+    <>
+      <PlainStack>
+        <Stack.Protected guard={onboarded}>
+          {AFTER_ONBOARDING.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </PlainStack>
+      <UnsavedBanner />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { SectionLabel } from '@/components/SectionLabel';
+import { lightHaptic } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
+import { useFavourites } from '@/hooks/useFavourites';
+import { useLocale } from '@/hooks/useLocale';
+import { FAVOURITE_LIMIT, moveFavourite } from '@/storage/favourites';
+import type { Station } from '@/weather/stations';
+
+import { FavouriteRow } from './FavouriteRow';
+import { useTemperatures } from './useTemperatures';
+
+interface Props {
+  scrollRef: AnimatedRef<ScrollView>;
+  onOpen: (station: Station) => void;
+}
+
+export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
+  const { t } = useLocale();
+  const { gutter } = useTheme();
+  const stations = useFavourites();
+  const temperatures = useTemperatures();
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+
+  // With a mouse, a drag or swipe ends in a click, which must not count as a tap.
+  const inGesture = useRef(false);
+  function trackGesture(underWay: boolean): void {
+    if (underWay) inGesture.current = true;
+    else setTimeout(() => (inGesture.current = false));
+  }
+
+  return (
+    <>
+      <SectionLabel>
+        {t('stations.favourites', { used: stations.length, limit: FAVOURITE_LIMIT })}
+      </SectionLabel>
+      {stations.length === 0 && <Text>{t('stations.noFavourites')}</Text>}
+      <View testID="favourite-list" style={{ marginHorizontal: -gutter }}>
+        <Sortable.Grid
+          data={stations}
+          customHandle
+          scrollableRef={scrollRef}
+          overDrag="vertical"
+          activeItemScale={1}
+          activeItemShadowOpacity={0}
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={() => {
+            trackGesture(true);
+            lightHaptic();
+          }}
+          onDragEnd={({ key, toIndex }) => {
+            trackGesture(false);
+            moveFavourite(key, toIndex);
+          }}
+          renderItem={({ item: station, index }) => (
+            <FavouriteRow
+              station={station}
+              tempC={temperatures.get(station.id)}
+              position={index}
+              last={index === stations.length - 1}
+              unfolded={station.id === unfoldedId}
+              onHandlePress={() =>
+                inGesture.current ||
+                setUnfoldedId(station.id === unfoldedId ? undefined : station.id)
+              }
+              onOpen={() => inGesture.current || onOpen(station)}
+              onSwipe={trackGesture}
+            />
+          )}
+        />
+      </View>
+    </>
+  );
+}
