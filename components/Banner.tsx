@@ -6,7 +6,7 @@ import { useTheme } from './theme';
 
 /** An inverted strip. Its children are its actions, drawn in the `ground` tone. */
 export function Banner({ message, children }: PropsWithChildren<{ message: string }>): ReactNode {
-  const { colours, gutter } = useTheme();
+  const { colours, gutter, stacked } = useTheme();
   return (
     <View
       role="alert"
@@ -16,7 +16,12 @@ export function Banner({ message, children }: PropsWithChildren<{ message: strin
         { justifyContent: children ? 'space-between' : 'center' },
       ]}
     >
-      <Text size="label" tone="ground" centred={!children} style={styles.message}>
+      <Text
+        size="label"
+        tone="ground"
+        centred={!children}
+        style={[styles.message, !stacked && { flex: 1 }]}
+      >
         {message}
       </Text>
       {children}

@@ -24,12 +24,12 @@ export function Choice<Option extends string>({
   onSelect,
   tabs,
 }: Props<Option>): ReactNode {
-  const { colours } = useTheme();
+  const { colours, stacked } = useTheme();
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={tabs ? styles.row : styles.list}
+      style={tabs ? [styles.row, stacked && styles.wrapped] : styles.list}
     >
       {options.map((option) => {
         const on = option === selected;
@@ -56,6 +56,7 @@ export function Choice<Option extends string>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  wrapped: { justifyContent: 'flex-start', columnGap: 32 },
   list: { gap: 12 },
   underline: {
     alignSelf: 'flex-start',

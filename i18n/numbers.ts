@@ -6,7 +6,7 @@ export const MISSING = '—';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** Keeps a number on the line of its unit. */
+/** Keeps a number and its unit, or a short phrase, on one line. */
 export function unbroken(text: string): string {
   return text.replaceAll(' ', NO_BREAK_SPACE);
 }

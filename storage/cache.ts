@@ -61,10 +61,10 @@ function deserialize(text: string): PersistedClient {
 }
 
 /**
- * Fills the client from the device and keeps the device up to date. After a failed read the app
- * runs from memory, and what is stored stays untouched for the next start.
+ * Fills the client from the device and keeps the device up to date. False after a failed read:
+ * the app then runs from memory, and what is stored stays untouched for the next start.
  */
-export async function persistCache(queryClient: QueryClient): Promise<void> {
+export async function persistCache(queryClient: QueryClient): Promise<boolean> {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'selge.cache',
@@ -80,5 +80,8 @@ export async function persistCache(queryClient: QueryClient): Promise<void> {
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
   });
-  await restored.catch(() => undefined);
+  return restored.then(
+    () => true,
+    () => false,
+  );
 }

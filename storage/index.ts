@@ -3,12 +3,12 @@ import { favourites } from './favourites';
 import { queryClient } from './queries';
 import { changeSettings, settings } from './settings';
 
-let cacheRestored: Promise<void> | undefined;
+let cacheOpen = Promise.resolve(false);
 
 /** Reads all that is stored. Rejects when settings or favourites cannot be read; it can be retried. */
 export async function openStorage(): Promise<void> {
-  cacheRestored ??= persistCache(queryClient);
-  await Promise.all([settings.load(), favourites.load(), cacheRestored]);
+  cacheOpen = cacheOpen.then((open) => open || persistCache(queryClient));
+  await Promise.all([settings.load(), favourites.load(), cacheOpen]);
 
   // Someone who has favourites has been through onboarding, even if their settings were lost.
   if (!settings.get().onboarded && favourites.get().length > 0) changeSettings({ onboarded: true });

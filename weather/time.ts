@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 export interface TallinnTime {
   /** YYYY-MM-DD */
@@ -7,22 +7,25 @@ export interface TallinnTime {
   clock: string;
 }
 
-// date-fns-tz goes through the device's own zone and is an hour out near a clock change.
-const TALLINN = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'Europe/Tallinn',
-  hourCycle: 'h23',
-  year: 'numeric',
-  month: '2-digit',
-  day: '2-digit',
-  hour: '2-digit',
-  minute: '2-digit',
-});
+const MARCH = 2;
+const OCTOBER = 9;
 
+/** The EU's clocks change at 01:00 UTC on the last Sunday of March and of October. */
+function clockChange(year: number, month: number): number {
+  const lastDay = new Date(Date.UTC(year, month, 31, 1));
+  return lastDay.getTime() - lastDay.getUTCDay() * millisecondsInDay;
+}
+
+/**
+ * Plain arithmetic, the same on every device. date-fns-tz is an hour out near a clock change, and
+ * Intl on an iPhone lets the 12-hour setting override what it is asked for.
+ */
 export function inTallinn(instant: number | string): TallinnTime {
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    TALLINN.formatToParts(new Date(instant)).map((part) => [part.type, part.value]),
-  );
-  return { date: `${year}-${month}-${day}`, clock: `${hour}:${minute}` };
+  const utc = new Date(instant);
+  const [time, year] = [utc.getTime(), utc.getUTCFullYear()];
+  const summer = time >= clockChange(year, MARCH) && time < clockChange(year, OCTOBER);
+  const wall = new Date(time + (summer ? 3 : 2) * millisecondsInHour).toISOString();
+  return { date: wall.slice(0, 10), clock: wall.slice(11, 16) };
 }
 
 /** Noon UTC, which falls on the same date in Tallinn. Read its fields with the UTC getters. */

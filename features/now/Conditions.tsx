@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '@/components/buttons';
 import { FeedFailure, FeedFooter, FeedScroll } from '@/components/feedStates';
 import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
 import type { Feed } from '@/hooks/useFeed';
 import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
 import { formatAge, formatMoment } from '@/i18n/dates';
 import { stationName } from '@/i18n/names';
-import { formatQuantity } from '@/i18n/numbers';
+import { formatQuantity, unbroken } from '@/i18n/numbers';
 import { distanceKm } from '@/weather/geo';
 import { hasReadings, type Observation } from '@/weather/observation';
 import { fullerNeighbour, type Station } from '@/weather/stations';
@@ -52,6 +53,7 @@ export function Conditions({
   const locale = useLocale();
   const { t } = locale;
   const now = useMinute();
+  const { stacked } = useTheme();
 
   if (feed.failed) {
     return (
@@ -63,12 +65,13 @@ export function Conditions({
 
   const observation = feed.rows?.find((row) => row.stationId === station.id && hasReadings(row));
   const measuredAt = observation?.measuredAt;
+  const age = measuredAt && formatAge(locale, measuredAt, now);
 
   return (
     <FeedScroll feed={feed}>
       <Text size="label" tone="muted" centred>
-        {measuredAt
-          ? `${formatMoment(locale, 'measured', measuredAt, now)} · ${formatAge(locale, measuredAt, now)}`
+        {measuredAt && age
+          ? `${formatMoment(locale, 'measured', measuredAt, now)} · ${stacked ? age : unbroken(age)}`
           : t(feed.rows ? 'now.silent' : 'common.loading')}
       </Text>
       <Hero

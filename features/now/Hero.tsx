@@ -3,10 +3,10 @@ import { StyleSheet, Text as Span, View } from 'react-native';
 
 import { Display, useDisplaySize } from '@/components/Display';
 import { Text } from '@/components/Text';
-import { FONT, HERO_SIZE } from '@/components/theme';
+import { FONT, HERO_SIZE, useTheme } from '@/components/theme';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useLocale } from '@/hooks/useLocale';
-import { formatTemperature, formatTenths, MISSING } from '@/i18n/numbers';
+import { formatTemperature, formatTenths, MISSING, unbroken } from '@/i18n/numbers';
 import { feelsLike } from '@/weather/feelsLike';
 import type { Readings } from '@/weather/observation';
 
@@ -20,7 +20,8 @@ export function Hero({ readings, night }: { readings: Readings; night: boolean }
   const size = useDisplaySize(HERO_SIZE, WIDTH_EMS);
   const { tempC, phenomenon } = readings;
   const figure = tempC === undefined ? undefined : formatTenths(locale, tempC);
-  const feels = t('now.feelsLike', { value: formatTemperature(feelsLike(readings)) });
+  const phrase = t('now.feelsLike', { value: formatTemperature(feelsLike(readings)) });
+  const feels = useTheme().stacked ? phrase : unbroken(phrase);
 
   return (
     <>

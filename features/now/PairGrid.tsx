@@ -9,12 +9,16 @@ import type { Pair } from './pairs';
 
 /** A unit longer than this ("мм рт. ст.") is set smaller, to fit its column. */
 const SHORT_UNIT = 6;
+/** So is a word like "Tuulevaikus". */
+const LONG_WORD = /^\D{10,}$/;
+/** Average widths at 100% text, for telling whether pairs fit on one line. */
+const LETTER_WIDTH = { label: 9, value: 14 };
 
 function Value({ value, unit = '', windFromDeg }: Pair): ReactNode {
   const { fontScale } = useTheme();
   return (
     <View style={styles.value}>
-      <Text size="value">
+      <Text size={LONG_WORD.test(value) ? 'prose' : 'value'}>
         {value}
         {unit.length > SHORT_UNIT ? (
           <Text size="label" style={styles.inline}>
@@ -34,10 +38,14 @@ function Value({ value, unit = '', windFromDeg }: Pair): ReactNode {
   );
 }
 
-/** Pairs in two columns, or `spread` along a line as far as they fit. One column in large text. */
+/** Pairs in two columns, or `spread` along one line if they fit. One column in large text. */
 export function PairGrid({ pairs, spread }: { pairs: Pair[]; spread?: boolean }): ReactNode {
-  const { stacked } = useTheme();
-  const cell = stacked ? styles.whole : spread ? styles.spread : styles.half;
+  const { stacked, lineWidth, fontScale } = useTheme();
+  const widths = pairs.map(({ label, value }) =>
+    Math.max(label.length * LETTER_WIDTH.label, value.length * LETTER_WIDTH.value),
+  );
+  const oneLine = spread && widths.reduce((sum, width) => sum + width) * fontScale < lineWidth;
+  const cell = stacked ? styles.whole : oneLine ? styles.spread : styles.half;
   return (
     <View style={styles.grid}>
       {pairs.map((pair) => (

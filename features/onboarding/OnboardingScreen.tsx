@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
 import { RailScroll } from '@/components/RailScroll';
@@ -10,7 +10,8 @@ import { Wordmark } from '@/components/Wordmark';
 import { useLocale } from '@/hooks/useLocale';
 import { stationName } from '@/i18n/names';
 import { addFavourite } from '@/storage/favourites';
-import { changeSettings } from '@/storage/settings';
+import { changeSettings, settings } from '@/storage/settings';
+import type { County } from '@/weather/counties';
 import type { Station } from '@/weather/stations';
 
 import { SettingChoice } from '../settings/ChoiceScreen';
@@ -32,6 +33,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = locale;
   const [index, setIndex] = useState(0);
   const [station, setStation] = useState<Station>();
+  const tickedCounty = useRef<County>(undefined);
   const step = STEPS[index]!;
 
   useEffect(() => {
@@ -46,10 +48,20 @@ export function OnboardingScreen(): ReactNode {
   const pick = useCallback((picked: Station): void => {
     Keyboard.dismiss();
     setStation(picked);
-    changeSettings({ counties: [picked.county] });
   }, []);
 
+  /** Ticks the station's county in place of an earlier pick's, and keeps the user's own ticks. */
+  function tickCounty(county: County): void {
+    if (county === tickedCounty.current) return;
+    const others = settings
+      .get()
+      .counties.filter((other) => other !== county && other !== tickedCounty.current);
+    tickedCounty.current = county;
+    changeSettings({ counties: [county, ...others] });
+  }
+
   function proceed(): void {
+    if (station) tickCounty(station.county);
     if (index < STEPS.length - 1) return setIndex(index + 1);
     if (station) addFavourite(station.id);
     changeSettings({ onboarded: true });

@@ -6,7 +6,7 @@ import Sortable from 'react-native-sortables';
 import { SectionLabel } from '@/components/SectionLabel';
 import { lightHaptic } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { useTheme } from '@/components/theme';
+import { TOUCH_SIZE, useTheme } from '@/components/theme';
 import { useFavourites } from '@/hooks/useFavourites';
 import { useLocale } from '@/hooks/useLocale';
 import { FAVOURITE_LIMIT, moveFavourite } from '@/storage/favourites';
@@ -14,6 +14,8 @@ import type { Station } from '@/weather/stations';
 
 import { FavouriteRow } from './FavouriteRow';
 import { useTemperatures } from './useTemperatures';
+
+const TRAILING_PRESS_MS = 150;
 
 interface Props {
   scrollRef: AnimatedRef<ScrollView>;
@@ -27,11 +29,13 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
   const temperatures = useTemperatures();
   const [unfoldedId, setUnfoldedId] = useState<string>();
 
-  // With a mouse, a drag or swipe ends in a click, which must not count as a tap.
+  const toggleMoves = (id: string): void => setUnfoldedId((open) => (open === id ? undefined : id));
+
+  // A drag or swipe can end in a press, which must not count as a tap.
   const inGesture = useRef(false);
   function trackGesture(underWay: boolean): void {
     if (underWay) inGesture.current = true;
-    else setTimeout(() => (inGesture.current = false));
+    else setTimeout(() => (inGesture.current = false), TRAILING_PRESS_MS);
   }
 
   return (
@@ -44,6 +48,8 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
         <Sortable.Grid
           data={stations}
           customHandle
+          dragActivationDelay={0}
+          dragActivationFailOffset={TOUCH_SIZE}
           scrollableRef={scrollRef}
           overDrag="vertical"
           activeItemScale={1}
@@ -55,9 +61,11 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
             trackGesture(true);
             lightHaptic();
           }}
-          onDragEnd={({ key, toIndex }) => {
+          onDragEnd={({ key, fromIndex, toIndex }) => {
             trackGesture(false);
-            moveFavourite(key, toIndex);
+            // The handle grips at once, so most taps on it arrive as a drag that went nowhere.
+            if (toIndex === fromIndex) toggleMoves(key);
+            else moveFavourite(key, toIndex);
           }}
           renderItem={({ item: station, index }) => (
             <FavouriteRow
@@ -66,10 +74,7 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
               position={index}
               last={index === stations.length - 1}
               unfolded={station.id === unfoldedId}
-              onHandlePress={() =>
-                inGesture.current ||
-                setUnfoldedId(station.id === unfoldedId ? undefined : station.id)
-              }
+              onHandlePress={() => inGesture.current || toggleMoves(station.id)}
               onOpen={() => inGesture.current || onOpen(station)}
               onSwipe={trackGesture}
             />

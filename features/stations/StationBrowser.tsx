@@ -9,7 +9,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
 import { formatMoment } from '@/i18n/dates';
 import { sortByName, stationName } from '@/i18n/names';
-import { type Station, STATIONS } from '@/weather/stations';
+import { isMain, type Station, STATIONS } from '@/weather/stations';
 
 import { FindNearest } from './FindNearest';
 import { searchStations } from './search';
@@ -45,10 +45,14 @@ export function StationBrowser({
   const temperatures = useTemperatures();
   const [text, setText] = useState('');
 
-  const sorted = useMemo(
-    () => sortByName(language, STATIONS, (station) => stationName({ language }, station)),
-    [language],
-  );
+  const picking = pickedId !== undefined;
+  const sorted = useMemo(() => {
+    const byName = sortByName(language, STATIONS, (station) => stationName({ language }, station));
+    // A first station should be one that fills the screen, and most in the list are gauges.
+    return picking
+      ? [...byName.filter(isMain), ...byName.filter((station) => !isMain(station))]
+      : byName;
+  }, [language, picking]);
   const matches = useMemo(() => searchStations(sorted, text), [sorted, text]);
   const listed = useDeferredValue(matches, matches.slice(0, FIRST_SCREENFUL));
   const measuredAt = feed.rows?.[0]?.measuredAt;
@@ -74,6 +78,7 @@ export function StationBrowser({
             <>
               {children}
               <SectionLabel>{t('stations.all')}</SectionLabel>
+              {feed.failed && <Text size="label">{t('states.noObservations')}</Text>}
             </>
           )}
         </View>
@@ -85,7 +90,7 @@ export function StationBrowser({
               tempC={temperatures.get(station.id)}
               locale={locale}
               onPress={onPress}
-              picked={pickedId === undefined ? undefined : pickedId === station.id}
+              picked={picking ? pickedId === station.id : undefined}
             />
           ))}
         </View>

@@ -52,7 +52,7 @@ export const StationRow = memo(function StationRow({
       role={picked === undefined ? 'button' : 'radio'}
       aria-checked={picked}
       onPress={() => onPress(station)}
-      style={!stacked && [styles.line, styles.grow]}
+      style={!stacked && [styles.line, styles.grow, styles.spaced]}
     >
       <View style={!stacked && styles.grow}>
         <Text size="value">{name}</Text>
@@ -60,7 +60,7 @@ export const StationRow = memo(function StationRow({
           {details}
         </Text>
       </View>
-      <View style={[styles.line, styles.figure]}>
+      <View style={[styles.line, styles.spaced]}>
         {picked && <Icon name="check" size={28} />}
         <Text size="value">{temperature}</Text>
       </View>
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
-  figure: { gap: 8 },
+  spaced: { gap: 8 },
   star: { marginRight: -10 },
   corner: { position: 'absolute', right: 0, bottom: 2 },
 });

@@ -1,0 +1,136 @@
+import { test as base, expect } from '@playwright/test';
+
+import { seedStorage } from '@/dev/browser';
+import { addressOf, startServer } from '@/dev/server';
+import { sampleReply, SOURCE_BY_URL } from '@/dev/standIn';
+
+export { expect };
+
+export const THURSDAY = '2027-01-07T14:32:00+02:00';
+
+/** The release web build in a page, with the stand-in answering at the providers' URLs. */
+class App {
+  scenario = {};
+  /** Replies to give in place of the stand-in's, by source. */
+  bodies = {};
+  requests = [];
+  logs = [];
+  offline = false;
+
+  constructor(page, address) {
+    Object.assign(this, { page, address });
+  }
+
+  /** With `stations: null` it is a fresh install. */
+  async open(path = '/', { stations = ['tallinn-harku'], settings = {}, now = THURSDAY } = {}) {
+    if (stations) await seedStorage(this.page, stations, settings);
+    this.now = Date.parse(now);
+    await this.page.clock.install({ time: this.now });
+    this.page.on('console', (message) => this.logs.push(message.text()));
+    await this.page.route(
+      (url) => url.origin !== this.address,
+      (route) => this.#answer(route),
+    );
+    await this.go(path);
+  }
+
+  async #answer(route) {
+    const url = route.request().url();
+    this.requests.push(url);
+    const source = SOURCE_BY_URL.get(url);
+    const reply = source && !this.offline && sampleReply(source, this.now, this.scenario);
+    if (!reply) return route.abort();
+    if (reply.delayMs) return;
+    return route.fulfill({
+      status: reply.status,
+      contentType: reply.type,
+      body: this.bodies[source] ?? reply.body,
+    });
+  }
+
+  go(path) {
+    return this.page.goto(this.address + path);
+  }
+
+  /** Starts the app again with no network. Its own files still load, as on a phone. */
+  async restartOffline(now) {
+    await expect.poll(async () => (await this.stored('cache'))?.length).toBe(2);
+    this.offline = true;
+    await this.page.addInitScript(() =>
+      Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
+    );
+    if (now) await this.page.clock.setSystemTime(now);
+    await this.page.reload();
+  }
+
+  stored(name) {
+    return this.page.evaluate(
+      (key) => JSON.parse(localStorage.getItem(key))?.data,
+      `selge.${name}`,
+    );
+  }
+
+  async favouriteIds() {
+    return (await this.stored('favourites')).map(({ stationId }) => stationId);
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  text(text) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':visible:not([aria-hidden=true] *)'));
+  }
+
+  /** The label-over-value pair with this label. */
+  pair(label) {
+    return this.role('group', new RegExp(`^${label} `));
+  }
+
+  async press(...names) {
+    for (const name of names) await this.role('button', name).first().click();
+  }
+
+  /** From a tab: changes one setting, and stays in Settings. */
+  async choose(setting, option) {
+    await this.press('Settings', new RegExp(`^${setting}:`));
+    await this.role('radio', option).click();
+  }
+
+  /** A finger's drag from the middle of an element. */
+  async drag(locator, dx, dy, holdMs = 0) {
+    await locator.click({ trial: true });
+    const box = await locator.boundingBox();
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const at = (share) => [
+      { x: box.x + box.width / 2 + dx * share, y: box.y + box.height / 2 + dy * share },
+    ];
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    await this.page.waitForTimeout(holdMs);
+    for (let step = 1; step <= 20; step++) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: at(step / 20),
+      });
+    }
+    await this.page.waitForTimeout(holdMs);
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+}
+
+export const test = base.extend({
+  build: ['dist', { option: true }],
+  app: async ({ page, build }, provide) => {
+    const server = await startServer({ folder: build, port: 0 });
+    const app = new App(page, addressOf(server));
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.message));
+    await provide(app);
+
+    expect(crashes).toEqual([]);
+    expect(app.requests.filter((url) => !SOURCE_BY_URL.has(url))).toEqual([]);
+    server.close();
+  },
+});

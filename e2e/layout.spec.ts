@@ -1,0 +1,119 @@
+import { source as axeSource } from 'axe-core';
+
+import { setTextScale } from '@/dev/browser';
+import { localeFor } from '@/i18n';
+import { LANGUAGES } from '@/i18n/languages';
+
+import { expect, test } from './app';
+
+const PATHS = [
+  '/',
+  '/forecast',
+  '/stations',
+  '/station/kloostrimetsa',
+  '/settings',
+  '/settings/theme',
+  '/settings/counties',
+  '/settings/about',
+];
+
+/** In the page: words that leave the screen or break without a hyphen, and controls too small for a thumb. */
+function findFaults() {
+  const faults = [];
+  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    if (!shown(node.parentElement)) continue;
+    for (const { 0: word, index } of node.data.matchAll(/(?<!\u00ad)[\p{L}\d°−]+/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const boxes = [...range.getClientRects()].filter((box) => box.width > 0);
+      if (boxes.some((box) => box.top !== boxes[0].top)) faults.push(`broken: ${word}`);
+      if (boxes.some((box) => box.left < 0 || box.right > innerWidth))
+        faults.push(`clipped: ${word}`);
+    }
+  }
+  for (const control of document.querySelectorAll(
+    'button, input, select, [role=tab], [role=radio], [role=switch], [role=link]',
+  )) {
+    const { width, height } = control.getBoundingClientRect();
+    if (shown(control) && Math.min(width, height) < 47.5)
+      faults.push(`small: ${control.ariaLabel}`);
+  }
+  return faults;
+}
+
+async function expectSound(page, where) {
+  await expect.poll(() => page.evaluate(findFaults), where).toEqual([]);
+}
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const language of LANGUAGES) {
+  const { t } = localeFor({ language });
+
+  for (const scale of [1, 2]) {
+    test(`every screen is whole at 320 px in ${language} with ${scale * 100}% text @layout`, async ({
+      app,
+      page,
+    }) => {
+      app.scenario = {
+        tempC: -28.4,
+        windMs: 18.8,
+        phenomenon: 'Light snow shower',
+        ageMinutes: 100,
+      };
+      await setTextScale(page, scale);
+      await app.open('/', {
+        stations: [],
+        settings: {
+          onboarded: false,
+          language,
+          windUnit: 'kmh',
+          pressureUnit: 'mmhg',
+          morningOn: true,
+        },
+      });
+
+      for (const step of [1, 2, 3, 4]) {
+        await expect(
+          app.role('group', t('onboarding.step', { position: step, total: 4 })),
+        ).toBeVisible();
+        if (step === 2) await app.role('radio', /^(Tartu-Tõravere|Тарту-Тыравере)/).click();
+        await expectSound(page, `onboarding ${step}`);
+        await app.press(t('onboarding.continue'));
+      }
+      await expect(app.role('heading')).toHaveText(/^(Tartu-Tõravere|Тарту-Тыравере)$/);
+      await expect(app.role('heading')).toHaveCSS('font-size', `${20 * scale}px`);
+
+      for (const path of PATHS) {
+        await app.go(path);
+        await expect(app.role('heading').first()).toBeVisible();
+        await expect(app.text(t('common.loading'))).toHaveCount(0);
+        await expectSound(page, path);
+      }
+    });
+  }
+}
+
+for (const theme of ['light', 'dark']) {
+  test(`axe finds nothing serious in the ${theme} theme @layout`, async ({ app, page }) => {
+    await app.open('/', { stations: ['tallinn-harku', 'voru'], settings: { theme } });
+    for (const path of PATHS) {
+      await app.go(path);
+      await expect(app.role('heading').first()).toBeVisible();
+      await expect(app.text('Loading…')).toHaveCount(0);
+      await page.evaluate(axeSource);
+      const { violations } = await page.evaluate('axe.run()');
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          path,
+        )
+        .toEqual([]);
+    }
+  });
+}
