@@ -72,6 +72,19 @@ test('a screen that was left still has its data an hour later, offline', async (
   await expect(page.getByTestId('night-paragraph')).toContainText('−20');
 });
 
+test("a browser that cannot fetch the Stations screen's code can try again", async ({
+  app,
+  page,
+}) => {
+  await page.route(/StationManager/, (route) => route.abort());
+  await app.open('/stations');
+  await expect(app.text('This page could not be loaded.')).toBeVisible();
+  await page.clock.fastForward(5000);
+  await page.unroute(/StationManager/);
+  await app.press('Try again');
+  await expect(app.text('Favourites, 1 of 10')).toBeVisible();
+});
+
 /** Makes a method of localStorage throw, until `mend()` is called in the page. */
 function breakStorage(method) {
   const working = Storage.prototype[method];

@@ -21,13 +21,21 @@ export interface StoredValue<T> {
 
 /** `revive` turns anything, nothing included, into a valid value. */
 export function storedValue<T>(key: string, revive: (data: unknown) => T): StoredValue<T> {
-  const store = createStore<StoredState<T>>(() => ({ value: revive(undefined), unsaved: false }));
+  let defaults: T | undefined;
+  const store = createStore<StoredState<T>>(() => ({
+    // Defaults can be slow to find, and a usual start has loaded before anyone asks.
+    get value(): T {
+      return (defaults ??= revive(undefined));
+    },
+    unsaved: false,
+  }));
   let loaded = false;
 
   const get = (): T => store.getState().value;
 
   async function load(): Promise<void> {
-    store.setState({ value: revive(unpack(await AsyncStorage.getItem(key))), unsaved: false });
+    const value = revive(unpack(await AsyncStorage.getItem(key)));
+    store.setState({ value, unsaved: false }, true);
     loaded = true;
   }
 

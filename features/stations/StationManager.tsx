@@ -23,7 +23,7 @@ function open({ id }: Station): void {
   }
 }
 
-export default function StationManager(): ReactNode {
+export function StationManager(): ReactNode {
   const locale = useLocale();
   const scrollRef = useAnimatedRef<ScrollView>();
 

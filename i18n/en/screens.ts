@@ -20,6 +20,7 @@ export const screens = {
     noForecast: "The Environment Agency's forecast could not be loaded.",
     unreadable: 'Your settings and favourites could not be read. They have not been changed.',
     unsaved: 'Your change could not be saved. The device may be out of space.',
+    notLoaded: 'This page could not be loaded.',
     notFound: 'There is no such page.',
     toWeather: 'Go to the weather',
   },

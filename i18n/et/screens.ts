@@ -23,6 +23,7 @@ export const screens: Translation<typeof english> = {
     noForecast: 'Keskkonnaagentuuri prognoosi ei õnnestunud laadida.',
     unreadable: 'Seadeid ja lemmikuid ei õnnestunud lugeda. Neid ei ole muudetud.',
     unsaved: 'Muudatust ei õnnestunud salvestada. Seadmes võib ruum otsas olla.',
+    notLoaded: 'Seda lehte ei õnnestunud laadida.',
     notFound: 'Sellist lehte ei ole.',
     toWeather: 'Vaata ilma',
   },
