@@ -5,7 +5,9 @@ const dayTabs = (app) => app.role('tablist', 'Forecast').getByRole('tab');
 test('each day has its night, then its day', async ({ app, page }) => {
   await app.open('/forecast');
   await expect(dayTabs(app)).toHaveText(['Tomorrow', 'Sat 9', 'Sun 10', 'Mon 11']);
+  await expect(app.text(/no wind figures/)).toHaveCount(0);
   await app.role('tab', 'Sun 10').click();
+  await expect(app.text(/no wind figures/)).toHaveCount(2);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Overnight into Sunday',
     'Daytime',

@@ -53,10 +53,17 @@ export function HalfDaySection({ period, label, facts }: Props): ReactNode {
           .split(FIGURE)
           .map((part, at) => (at % 2 ? <Figure key={at} text={part} /> : part))}
       </Text>
+      {/* Silence about the wind would read as calm. */}
+      {facts && !facts.wind && (
+        <Text size="label" tone="muted" style={styles.note}>
+          {locale.t('forecast.noWind')}
+        </Text>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  note: { marginTop: 4 },
 });

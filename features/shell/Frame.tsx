@@ -40,7 +40,7 @@ export function Frame({ children }: PropsWithChildren): ReactNode {
         }}
       >
         {gateway.servesSamples && (
-          <Text size="label" tone="muted" centred>
+          <Text size="label" tone="muted" centred style={{ paddingTop: 4, flexShrink: 0 }}>
             {t('states.sample')}
           </Text>
         )}

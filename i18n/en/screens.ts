@@ -59,6 +59,7 @@ export const screens = {
   forecast: {
     title: 'Forecast',
     day: 'Daytime',
+    noWind: 'Selge has no wind figures for this time.',
     expired: 'The saved forecast has run out.',
     night: {
       mon: 'Overnight into Monday',

@@ -62,6 +62,7 @@ export const screens: Translation<typeof english> = {
   forecast: {
     title: 'Prognoos',
     day: 'Päeval',
+    noWind: 'Selle aja kohta Selgel tuuleandmeid ei ole.',
     expired: 'Salvestatud prognoos on aegunud.',
     night: {
       mon: 'Ööl vastu esmaspäeva',

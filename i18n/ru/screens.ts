@@ -62,6 +62,7 @@ export const screens: Translation<typeof english> = {
   forecast: {
     title: 'Прогноз',
     day: 'Днём',
+    noWind: 'На это время у Selge нет данных о ветре.',
     expired: 'Сохранённый прогноз устарел.',
     night: {
       mon: 'В ночь на понедельник',

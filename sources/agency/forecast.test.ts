@@ -43,6 +43,10 @@ test('the wind sites are joined', () => {
   });
 });
 
+test('empty wind elements are no wind', () => {
+  expect(night(FOG + wind('')).nightWind).toBeUndefined();
+});
+
 test('unknown words are named and left out, and the rest stays', () => {
   const unknown = jest.fn();
   const day = night(

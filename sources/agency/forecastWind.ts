@@ -36,7 +36,6 @@ export function readInlandWind(
   options: ReadOptions,
 ): InlandWind | undefined {
   const sites = childrenNamed(period, 'wind').map(fieldsOf);
-  if (sites.length === 0) return undefined;
 
   const speeds = (name: string): (number | undefined)[] =>
     sites.map((site) => readNumber(site.get(name), LIMITS.windMs));
@@ -46,10 +45,13 @@ export function readInlandWind(
   const named = sites.flatMap((site) => readDirection(site, options) ?? []);
   const points = named.filter((direction) => direction !== 'variable');
 
+  const gustMs = extremes(speeds('gust')).max;
+  if (named.length === 0 && (all.max ?? gustMs) === undefined) return undefined;
+
   return {
     directions: points.length < named.length ? 'variable' : alongArc(points),
     minMs: lows.min === undefined ? undefined : all.min,
     maxMs: highs.max === undefined ? undefined : all.max,
-    gustMs: extremes(speeds('gust')).max,
+    gustMs,
   };
 }
