@@ -15,7 +15,9 @@ export const TOUCH_SIZE = 48;
 
 const TYPE_SIZES = { value: 26, prose: 20, label: 16 };
 const MAX_COLUMN = 560;
-/** With less width than this for each unit of text scale, two columns no longer fit. */
+/** With less width than this for each unit of text scale, a screen is narrow. */
+const ROOMY_WIDTH = 340;
+/** With less than this, two columns no longer fit. */
 const TWO_COLUMN_WIDTH = 300;
 /** With less than this, even one column holds only a word or so of the largest type. */
 const ONE_WORD_WIDTH = 230;
@@ -32,6 +34,7 @@ export interface Theme {
   gutter: number;
   /** The column less its gutters. */
   lineWidth: number;
+  narrow: boolean;
   /** The text is large for this screen: what stands side by side goes one under another. */
   stacked: boolean;
 }
@@ -47,7 +50,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 
   const theme = useMemo((): Theme => {
     const room = columnWidth / fontScale;
-    const gutter = room < 340 ? 18 : 28;
+    const narrow = room < ROOMY_WIDTH;
+    const gutter = narrow ? 18 : 28;
     return {
       scheme,
       colours: PALETTES[scheme],
@@ -56,6 +60,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       columnWidth,
       gutter,
       lineWidth: columnWidth - 2 * gutter,
+      narrow,
       stacked: room < TWO_COLUMN_WIDTH,
     };
   }, [scheme, fontScale, columnWidth]);

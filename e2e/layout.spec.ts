@@ -3,6 +3,8 @@ import { source as axeSource } from 'axe-core';
 import { setTextScale } from '@/dev/browser';
 import { localeFor } from '@/i18n';
 import { LANGUAGES } from '@/i18n/languages';
+import { stationName } from '@/i18n/names';
+import { findStation, STATIONS } from '@/weather/stations';
 
 import { expect, test } from './app';
 
@@ -46,16 +48,21 @@ function findFaults() {
 }
 
 async function expectSound(page, where) {
+  for (const list of await page.getByTestId('station-list').all())
+    await expect(list.locator('> *')).toHaveCount(STATIONS.length);
   await expect.poll(() => page.evaluate(findFaults), where).toEqual([]);
 }
-
-test.use({ viewport: { width: 320, height: 640 } });
 
 for (const language of LANGUAGES) {
   const { t } = localeFor({ language });
 
-  for (const scale of [1, 2]) {
-    test(`every screen is whole at 320 px in ${language} with ${scale * 100}% text @layout`, async ({
+  for (const [width, scale] of [
+    [320, 1],
+    [360, 1],
+    [390, 1.25],
+    [320, 2],
+  ]) {
+    test(`every screen is whole at ${width} px in ${language} with ${scale * 100}% text @layout`, async ({
       app,
       page,
     }) => {
@@ -65,6 +72,7 @@ for (const language of LANGUAGES) {
         phenomenon: 'Light snow shower',
         ageMinutes: 100,
       };
+      await page.setViewportSize({ width, height: 640 });
       await setTextScale(page, scale);
       await app.open('/', {
         stations: [],
@@ -88,6 +96,12 @@ for (const language of LANGUAGES) {
       await expect(app.role('heading')).toHaveText(/^(Tartu-Tõravere|Тарту-Тыравере)$/);
       await expect(app.role('heading')).toHaveCSS('font-size', `${20 * scale}px`);
 
+      // The longest names, in the rows that have the least room.
+      for (const id of ['roomassaare', 'kloostrimetsa']) {
+        await app.go(`/station/${id}`);
+        await app.press(t('stations.add', { name: stationName({ language }, findStation(id)) }));
+      }
+
       for (const path of PATHS) {
         await app.go(path);
         await expect(app.role('heading').first()).toBeVisible();
@@ -100,6 +114,8 @@ for (const language of LANGUAGES) {
 
 for (const theme of ['light', 'dark']) {
   test(`axe finds nothing serious in the ${theme} theme @layout`, async ({ app, page }) => {
+    // Tall enough for the longest page: axe misreads a row that the fold cuts through.
+    await page.setViewportSize({ width: 390, height: 8000 });
     await app.open('/', { stations: ['tallinn-harku', 'voru'], settings: { theme } });
     for (const path of PATHS) {
       await app.go(path);

@@ -44,7 +44,9 @@ export function PairGrid({ pairs, spread }: { pairs: Pair[]; spread?: boolean })
   const widths = pairs.map(({ label, value }) =>
     Math.max(label.length * LETTER_WIDTH.label, value.length * LETTER_WIDTH.value),
   );
-  const oneLine = spread && widths.reduce((sum, width) => sum + width) * fontScale < lineWidth;
+  const oneLine =
+    spread &&
+    widths.reduce((sum, width) => sum + LETTER_WIDTH.value + width) * fontScale < lineWidth;
   const cell = stacked ? styles.whole : oneLine ? styles.spread : styles.half;
   return (
     <View style={styles.grid}>

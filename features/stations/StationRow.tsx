@@ -12,6 +12,9 @@ import type { Station } from '@/weather/stations';
 
 import { Star } from './Star';
 
+const TEMPERATURE_WIDTH = 70;
+const CONTROL_WIDTH = 38;
+
 interface Props {
   station: Station;
   tempC: number | undefined;
@@ -36,7 +39,8 @@ export const StationRow = memo(function StationRow({
   picked,
   handle,
 }: Props): ReactNode {
-  const { stacked, colours } = useTheme();
+  const { stacked, narrow, colours, fontScale } = useTheme();
+  const besideName = stacked ? 0 : TEMPERATURE_WIDTH * fontScale + CONTROL_WIDTH * (handle ? 2 : 1);
   const name = stationName(locale, station);
   const details = describe(locale, station);
   const temperature = formatTemperature(tempC);
@@ -55,8 +59,10 @@ export const StationRow = memo(function StationRow({
       style={!stacked && [styles.line, styles.grow, styles.spaced]}
     >
       <View style={!stacked && styles.grow}>
-        <Text size="value">{name}</Text>
-        <Text size="label" tone="muted">
+        <Text size={narrow && !stacked ? 'prose' : 'value'} indent={besideName}>
+          {name}
+        </Text>
+        <Text size="label" tone="muted" indent={besideName}>
           {details}
         </Text>
       </View>
