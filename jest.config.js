@@ -1,15 +1,5 @@
 const common = {
-  roots: [
-    'background',
-    'components',
-    'dev',
-    'features',
-    'i18n',
-    'scripts',
-    'sources',
-    'storage',
-    'weather',
-  ],
+  modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
   moduleNameMapper: {
     '\\.svg$': '<rootDir>/test/svg.js',
     '^@/(.*)$': '<rootDir>/$1',
