@@ -27,6 +27,24 @@ for (const fault of FAULTS) {
   });
 }
 
+test('a provider that answers 429 is not asked again until two minutes have passed', async ({
+  app,
+  page,
+}) => {
+  app.scenario = { observations: '429', forecast: '429' };
+  await app.open();
+  await expect(app.text(/observations could not be loaded/)).toBeVisible();
+  await app.role('tab', 'Forecast').click();
+  await expect(app.text(/forecast could not be loaded/)).toBeVisible();
+  await app.press('Stations', /^Aesoo,/);
+  await expect(app.role('heading', 'Aesoo')).toBeVisible();
+  await expect(app.role('button', 'Try again')).toBeVisible();
+  expect(app.requests).toHaveLength(2);
+
+  await page.clock.fastForward('02:00');
+  await expect.poll(() => app.requests.length).toBe(4);
+});
+
 test('a first load shows dashes, gives up after 10 s and can be tried again', async ({
   app,
   page,

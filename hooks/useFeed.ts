@@ -21,6 +21,9 @@ export interface Feed<Row> {
   refresh: () => Promise<unknown>;
 }
 
+/** The shell keeps the feeds fresh, so opening a screen does not ask a failing provider again. */
+const WATCH_ONLY = { refetchOnMount: false, retryOnMount: false };
+
 const watchOnline = (notify: () => void): (() => void) => onlineManager.subscribe(notify);
 const isOnline = (): boolean => onlineManager.isOnline();
 
@@ -45,9 +48,9 @@ function useFeed<Row>(query: UseQueryResult<Row[]>, timeOf: (row: Row) => string
 }
 
 export function useObservations(): Feed<Observation> {
-  return useFeed(useQuery(observationsQuery), (row) => row.measuredAt);
+  return useFeed(useQuery({ ...observationsQuery, ...WATCH_ONLY }), (row) => row.measuredAt);
 }
 
 export function useForecast(): Feed<ForecastDay> {
-  return useFeed(useQuery(forecastQuery), (row) => row.fetchedAt);
+  return useFeed(useQuery({ ...forecastQuery, ...WATCH_ONLY }), (row) => row.fetchedAt);
 }
