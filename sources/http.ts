@@ -1,5 +1,6 @@
 import { gateway } from '@/sources/gateway';
 
+import { withDeadline } from './deadline';
 import { FeedError } from './feedError';
 
 const TIME_LIMIT_MS = 10_000;
@@ -25,19 +26,13 @@ async function download(url: string, signal: AbortSignal): Promise<string> {
 /** The app's one way to the network. The time limit includes the body. Rejects with a FeedError. */
 export async function getText(url: string): Promise<string> {
   const request = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const deadline = new Promise<never>((_, reject) => {
-    const late = new FeedError('timeout', `no whole reply within ${TIME_LIMIT_MS / 1000} s`);
-    timer = setTimeout(() => reject(late), TIME_LIMIT_MS);
-  });
+  const late = new FeedError('timeout', `no whole reply within ${TIME_LIMIT_MS / 1000} s`);
 
   try {
-    return await Promise.race([download(url, request.signal), deadline]);
+    return await withDeadline(download(url, request.signal), TIME_LIMIT_MS, late);
   } catch (error) {
     request.abort();
     if (error instanceof FeedError) throw error;
     throw new FeedError('network', 'the provider could not be reached');
-  } finally {
-    clearTimeout(timer);
   }
 }

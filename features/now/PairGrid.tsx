@@ -30,7 +30,7 @@ function Value({ value, unit = '', windFromDeg }: Pair): ReactNode {
       </Text>
       {windFromDeg !== undefined && (
         // The arrow flies with the wind: one from the north points down.
-        <View testID="wind-arrow" style={{ transform: [{ rotate: `${windFromDeg}deg` }] }}>
+        <View style={{ transform: [{ rotate: `${windFromDeg}deg` }] }}>
           <Icon name="down" size={22 * fontScale} />
         </View>
       )}

@@ -44,7 +44,7 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
         {t('stations.favourites', { used: stations.length, limit: FAVOURITE_LIMIT })}
       </SectionLabel>
       {stations.length === 0 && <Text>{t('stations.noFavourites')}</Text>}
-      <View testID="favourite-list" style={{ marginHorizontal: -gutter }}>
+      <View style={{ marginHorizontal: -gutter }}>
         <Sortable.Grid
           data={stations}
           customHandle

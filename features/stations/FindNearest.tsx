@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { TextButton } from '@/components/buttons';
@@ -19,14 +19,15 @@ export function FindNearest({ onFound }: { onFound: (station: Station) => void }
   useAnnouncement(failure === 'unavailable' ? t('nearest.unavailable') : undefined);
 
   // A fix that comes after the user has moved on must not take them anywhere.
-  const focused = useIsFocused();
   const awaited = useRef(false);
-  useEffect(() => {
-    awaited.current = focused;
-    return () => {
-      awaited.current = false;
-    };
-  }, [focused]);
+  useFocusEffect(
+    useCallback(() => {
+      awaited.current = true;
+      return () => {
+        awaited.current = false;
+      };
+    }, []),
+  );
 
   const [busy, start] = useAction(async () => {
     setFailure(undefined);
