@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const common = {
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
   moduleNameMapper: {
@@ -26,7 +28,13 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     // .test.ts needs no React, and runs in plain Node.
-    { ...common, displayName: 'logic', testMatch: ['**/*.test.ts'], transform: babel('ios') },
+    {
+      ...common,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      transform: babel('ios'),
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+    },
     // .test.tsx renders the app as each phone does.
     ...['ios', 'android'].map((platform) => ({
       ...common,
@@ -35,7 +43,7 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       transform: babel(platform),
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFilesAfterEnv: ['<rootDir>/test/phone.tsx'],
+      setupFilesAfterEnv: readdirSync('test/phone').map((file) => `<rootDir>/test/phone/${file}`),
     })),
   ],
 };

@@ -1,8 +1,11 @@
 // Puts a browser page in a given state, for the tests, the screenshots and the benchmark.
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { pack } from '@/storage/format';
 import type { Settings } from '@/storage/settings';
+
+import { sampleReply } from './standIn';
+import type { Scenario } from './standIn/scenario';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 
@@ -43,4 +46,19 @@ export async function seedStorage(
 export async function setTextScale(page: Page, scale: number): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}
+
+/** Answers a request to a provider as the stand-in would, or with `body`. A slow reply never comes. */
+export async function answerWithSample(
+  route: Route,
+  now: number,
+  scenario: Scenario,
+  body?: string,
+): Promise<void> {
+  const request = route.request();
+  const reply = sampleReply(request.url(), now, scenario, request.headers());
+  if (!reply) return route.abort();
+  if (reply.delayMs) return;
+  const { status, type, headers } = reply;
+  return route.fulfill({ status, headers, contentType: type, body: body ?? reply.body });
 }

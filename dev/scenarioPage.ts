@@ -1,9 +1,9 @@
-import { SOURCE_BY_URL } from './standIn';
+import { STAND_INS } from './standIn/feeds';
 import { FAULTS, type Scenario, ScenarioSchema } from './standIn/scenario';
 import { escapeXml } from './standIn/xml';
 
 function control(name: string, value: string): string {
-  if (![...SOURCE_BY_URL.values()].some((source) => source === name)) {
+  if (!(name in STAND_INS)) {
     return `<input name="${name}" value="${escapeXml(value)}">`;
   }
   const options = ['', ...FAULTS].map(
@@ -14,7 +14,7 @@ function control(name: string, value: string): string {
 
 /** A form for changing the scenario while the app runs. */
 export function scenarioPage(scenario: Scenario): string {
-  const names = Object.keys(ScenarioSchema.entries) as (keyof Scenario)[];
+  const names = Object.keys(ScenarioSchema.entries);
   return `<!DOCTYPE html>
 <html lang="en"><meta charset="utf-8"><title>Selge sample data</title>
 <style>body { font: 18px system-ui; max-width: 26em; margin: 2em auto } label { display: grid; grid-template-columns: 1fr 1fr; margin: .6em 0 }</style>

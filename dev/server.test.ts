@@ -1,14 +1,14 @@
 import { sources } from '@/sources';
 import { FORECAST_URL } from '@/sources/agency/forecast';
 import { OBSERVATIONS_URL } from '@/sources/agency/observations';
-import { getText } from '@/sources/http';
+import * as http from '@/sources/http';
 import { findStation } from '@/weather/stations';
 
 import { gateway } from './liveGateway';
 import { addressOf, startServer } from './server';
 import { sampleReply } from './standIn';
 
-jest.mock('@/sources/http', () => ({ getText: jest.fn() }));
+jest.mock('@/sources/http', () => ({ get: jest.fn() }));
 
 let server;
 const start = async (live) => (server = await startServer({ folder: 'assets', port: 0, live }));
@@ -25,7 +25,9 @@ test.each([
   ['2027-07-15T15:00+03:00', '2027-07-16', 14, 28],
 ])('the samples for %s cover every station, in season', (time, firstDate, coldest, warmest) => {
   const options = { now: Date.parse(time), onUnknown: jest.fn() };
-  const read = (name) => sources[name].parse(sampleReply(name, options.now, {}).body, options);
+  const urls = { observations: OBSERVATIONS_URL, forecast: FORECAST_URL };
+  const read = (name) =>
+    sources[name].parse(sampleReply(urls[name], options.now, {}).body, options);
   const temperatures = read('observations')
     .filter(({ stationId }) => findStation(stationId))
     .map(({ tempC }) => tempC);
@@ -50,9 +52,11 @@ test('a scenario is set while the server runs, and a bad one changes nothing', a
 
 test("the relay passes on the providers' feeds and nothing else", async () => {
   await start(true);
-  getText.mockResolvedValueOnce('<forecasts/>').mockRejectedValueOnce(new Error('down'));
+  http.get
+    .mockResolvedValueOnce({ status: 200, headers: new Headers(), text: '<forecasts/>' })
+    .mockRejectedValueOnce(new Error('down'));
   expect(await (await get(FORECAST_URL)).text()).toBe('<forecasts/>');
   expect((await get(OBSERVATIONS_URL)).status).toBe(502);
   expect((await get('https://other.invalid/feed')).status).toBe(404);
-  expect(getText.mock.calls).toEqual([[FORECAST_URL], [OBSERVATIONS_URL]]);
+  expect(http.get.mock.calls.map(([url]) => url)).toEqual([FORECAST_URL, OBSERVATIONS_URL]);
 });

@@ -7,11 +7,13 @@ import { setTimeout as wait } from 'node:timers/promises';
 import sirv from 'sirv';
 import * as v from 'valibot';
 
-import { getText } from '@/sources/http';
+import { get } from '@/sources/http';
 
 import { scenarioPage } from './scenarioPage';
-import { type Reply, sampleReply, SOURCE_BY_URL } from './standIn';
+import { feedAt, sampleReply } from './standIn';
+import { STAND_INS } from './standIn/feeds';
 import { type Scenario, ScenarioSchema } from './standIn/scenario';
+import type { Reply } from './standIn/standIn';
 
 interface Options {
   /** A web export of the app. */
@@ -27,16 +29,33 @@ const plain = (status: number, body: string): Reply => ({
   type: 'text/plain; charset=utf-8',
 });
 
+/** The headers that the app's clients depend on. */
+const REQUEST_HEADERS = ['accept', 'if-modified-since'];
+const REPLY_HEADERS = ['expires', 'last-modified'];
+
+function pick(
+  names: string[],
+  read: (name: string) => string | null | undefined,
+): Record<string, string> {
+  return Object.fromEntries(names.filter(read).map((name) => [name, read(name)!]));
+}
+
 /** Serves the app, its feeds under /feeds/HOST/PATH, and the scenario form, on loopback only. */
 export async function startServer({ folder, port, live }: Options): Promise<Server> {
   const serveApp = sirv(folder, { single: true, dev: true });
   let scenario: Scenario = {};
 
-  async function feed(path: string): Promise<Reply | undefined> {
+  async function feed(path: string, request: IncomingMessage): Promise<Reply | undefined> {
     const url = path.replace('/feeds/', 'https://');
-    const source = SOURCE_BY_URL.get(url);
-    if (!source) return plain(404, 'Not a feed that Selge reads.');
-    return live ? plain(200, await getText(url)) : sampleReply(source, Date.now(), scenario);
+    const name = feedAt(url);
+    if (!name) return plain(404, 'Not a feed that Selge reads.');
+    const asked = pick(REQUEST_HEADERS, (header) => request.headers[header]?.toString());
+    if (!live) return sampleReply(url, Date.now(), scenario, asked);
+    if (STAND_INS[name]!.picture) return { ...plain(302, ''), headers: { location: url } };
+
+    const reply = await get(url, asked);
+    const headers = pick(REPLY_HEADERS, (header) => reply.headers.get(header));
+    return { ...plain(reply.status, reply.text), headers };
   }
 
   async function form(request: IncomingMessage): Promise<Reply> {
@@ -60,13 +79,17 @@ export async function startServer({ folder, port, live }: Options): Promise<Serv
     if (!reply) return void response.destroy();
     if (reply.delayMs) await wait(reply.delayMs);
     response
-      .writeHead(reply.status, { 'content-type': reply.type, 'cache-control': 'no-store' })
+      .writeHead(reply.status, {
+        ...reply.headers,
+        'content-type': reply.type,
+        'cache-control': 'no-store',
+      })
       .end(reply.body);
   }
 
   const server = createServer((request, response) => {
     const path = request.url ?? '/';
-    if (path.startsWith('/feeds/')) void send(response, feed(path));
+    if (path.startsWith('/feeds/')) void send(response, feed(path, request));
     else if (path === '/scenario' && !live) void send(response, form(request));
     else serveApp(request, response);
   });

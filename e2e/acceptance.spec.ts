@@ -45,7 +45,7 @@ test('3. language switch', async ({ app, page }) => {
   await app.role('tab', 'Сейчас').click();
   await expect(app.role('heading', 'Таллинн-Харку')).toBeVisible();
   await expectNoLatin();
-  expect(app.requests).toHaveLength(2);
+  expect(app.asked('observations', 'forecast')).toBe(2);
 });
 
 test('4. wind unit', async ({ app, page }) => {
@@ -57,7 +57,7 @@ test('4. wind unit', async ({ app, page }) => {
   await expect(app.text('18 km/h')).toBeVisible();
   await app.role('tab', 'Forecast').click();
   await expect(page.getByTestId('day-paragraph')).toContainText('km/h');
-  expect(app.requests).toHaveLength(2);
+  expect(app.asked('observations', 'forecast')).toBe(2);
 });
 
 test('5. pressure unit', async ({ app }) => {

@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-import { seedStorage } from '@/dev/browser';
+import { answerWithSample, seedStorage } from '@/dev/browser';
 import { addressOf, startServer } from '@/dev/server';
-import { sampleReply, SOURCE_BY_URL } from '@/dev/standIn';
+import { feedAt } from '@/dev/standIn';
 
 export { expect };
 
@@ -37,15 +37,21 @@ class App {
   async #answer(route) {
     const url = route.request().url();
     this.requests.push(url);
-    const source = SOURCE_BY_URL.get(url);
-    const reply = source && !this.offline && sampleReply(source, this.now, this.scenario);
-    if (!reply) return route.abort();
-    if (reply.delayMs) return;
-    return route.fulfill({
-      status: reply.status,
-      contentType: reply.type,
-      body: this.bodies[source] ?? reply.body,
-    });
+    const feed = feedAt(url);
+    if (!feed || this.offline) return route.abort();
+    return answerWithSample(route, this.now, this.scenario, this.bodies[feed]);
+  }
+
+  /** How many requests went to these feeds. */
+  asked(...feeds) {
+    return this.requests.filter((url) => feeds.includes(feedAt(url))).length;
+  }
+
+  /** Waits until the cache on the device holds these sources. */
+  async expectCached(...names) {
+    await expect
+      .poll(async () => (await this.stored('cache'))?.map(({ key }) => key[0]))
+      .toEqual(expect.arrayContaining(names));
   }
 
   go(path) {
@@ -54,7 +60,7 @@ class App {
 
   /** Starts the app again with no network. Its own files still load, as on a phone. */
   async restartOffline(now) {
-    await expect.poll(async () => (await this.stored('cache'))?.length).toBe(2);
+    await this.expectCached('observations', 'forecast');
     this.offline = true;
     await this.page.addInitScript(() =>
       Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
@@ -130,7 +136,7 @@ export const test = base.extend({
     await provide(app);
 
     expect(crashes).toEqual([]);
-    expect(app.requests.filter((url) => !SOURCE_BY_URL.has(url))).toEqual([]);
+    expect(app.requests.filter((url) => !feedAt(url))).toEqual([]);
     server.close();
   },
 });

@@ -10,7 +10,7 @@ for (const fault of FAULTS) {
     app.scenario = { tempC: -3.4 };
     await app.open();
     await expect(app.pair('Temperature')).toHaveText('−3.4°');
-    await expect.poll(async () => (await app.stored('cache')).length).toBe(2);
+    await app.expectCached('observations', 'forecast');
 
     app.scenario = { tempC: 9, nightMinC: -20, observations: fault };
     await app.go('/forecast');
@@ -39,10 +39,10 @@ test('a provider that answers 429 is not asked again until two minutes have pass
   await app.press('Stations', /^Aesoo,/);
   await expect(app.role('heading', 'Aesoo')).toBeVisible();
   await expect(app.role('button', 'Try again')).toBeVisible();
-  expect(app.requests).toHaveLength(2);
+  expect(app.asked('observations', 'forecast')).toBe(2);
 
   await page.clock.fastForward('02:00');
-  await expect.poll(() => app.requests.length).toBe(4);
+  await expect.poll(() => app.asked('observations', 'forecast')).toBe(4);
 });
 
 test('a first load shows dashes, gives up after 10 s and can be tried again', async ({
@@ -53,7 +53,7 @@ test('a first load shows dashes, gives up after 10 s and can be tried again', as
   await app.open();
   await expect(app.text('Loading…')).toBeVisible();
   await expect(app.pair('Temperature')).toHaveText('—');
-  await expect.poll(() => app.requests.length).toBe(2);
+  await expect.poll(() => app.asked('observations', 'forecast')).toBe(2);
   await page.clock.fastForward(10_000);
   await expect(
     app.text("The Environment Agency's observations could not be loaded."),

@@ -10,7 +10,7 @@ test('swiping and the dots move between favourites', async ({ app }) => {
   await app.press('Station 2 of 10. Show the next');
   await expect(app.role('heading', 'Pärnu')).toBeVisible();
   await expect(app.pair('Temperature')).toBeInViewport({ ratio: 1 });
-  expect(app.requests).toHaveLength(2);
+  expect(app.asked('observations', 'forecast')).toBe(2);
 });
 
 test('the open page survives other screens, a shorter list and a new width', async ({

@@ -34,7 +34,7 @@ test('counties, toggles and the morning time survive a restart', async ({ app, p
   await app.press('at 07:00');
   await app.role('combobox', 'Hour').selectOption('06');
   await app.role('combobox', 'Minute').selectOption('45');
-  expect(app.requests).toHaveLength(2);
+  expect(app.asked('observations', 'forecast')).toBe(2);
 
   await page.reload();
   await expect(app.role('button', 'Home counties: Harju, Pärnu')).toBeVisible();

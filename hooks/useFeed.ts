@@ -1,7 +1,8 @@
 import { onlineManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { forecastQuery, observationsQuery } from '@/storage/queries';
+import { forecastQuery } from '@/storage/feeds/forecast';
+import { observationsQuery } from '@/storage/feeds/observations';
 import type { ForecastDay } from '@/weather/forecast';
 import { isOld } from '@/weather/freshness';
 import type { Observation } from '@/weather/observation';
@@ -22,21 +23,26 @@ export interface Feed<Row> {
 }
 
 /** The shell keeps the feeds fresh, so opening a screen does not ask a failing provider again. */
-const WATCH_ONLY = { refetchOnMount: false, retryOnMount: false };
+export const WATCH_ONLY = { refetchOnMount: false, retryOnMount: false };
 
 const watchOnline = (notify: () => void): (() => void) => onlineManager.subscribe(notify);
 const isOnline = (): boolean => onlineManager.isOnline();
 
-function useFeed<Row>(query: UseQueryResult<Row[]>, timeOf: (row: Row) => string): Feed<Row> {
+/** `timeOf` gives the instant that the rows' age counts from, if they have one. */
+export function useFeed<Row>(
+  query: UseQueryResult<Row[]>,
+  timeOf: (rows: Row[]) => string | undefined,
+): Feed<Row> {
   const { data: rows, isError, refetch } = query;
   const online = useSyncExternalStore(watchOnline, isOnline);
   const now = useMinute();
 
   function staleness(): Staleness | undefined {
-    if (!rows?.[0]) return undefined;
+    if (!rows) return undefined;
     if (!online) return 'offline';
     if (isError) return 'failed';
-    return isOld(timeOf(rows[0]), now) ? 'old' : undefined;
+    const time = timeOf(rows);
+    return time && isOld(time, now) ? 'old' : undefined;
   }
 
   return {
@@ -48,9 +54,9 @@ function useFeed<Row>(query: UseQueryResult<Row[]>, timeOf: (row: Row) => string
 }
 
 export function useObservations(): Feed<Observation> {
-  return useFeed(useQuery({ ...observationsQuery, ...WATCH_ONLY }), (row) => row.measuredAt);
+  return useFeed(useQuery({ ...observationsQuery, ...WATCH_ONLY }), ([row]) => row?.measuredAt);
 }
 
 export function useForecast(): Feed<ForecastDay> {
-  return useFeed(useQuery({ ...forecastQuery, ...WATCH_ONLY }), (row) => row.fetchedAt);
+  return useFeed(useQuery({ ...forecastQuery, ...WATCH_ONLY }), ([row]) => row?.fetchedAt);
 }

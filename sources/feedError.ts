@@ -5,6 +5,7 @@ export class FeedError extends Error {
   constructor(
     readonly kind: FailureKind,
     message: string,
+    readonly status?: number,
   ) {
     super(message);
     this.name = 'FeedError';

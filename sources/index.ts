@@ -1,23 +1,21 @@
-import type { ForecastDay } from '@/weather/forecast';
-import type { Observation } from '@/weather/observation';
-
-import { FORECAST_URL, parseForecast } from './agency/forecast';
+import { archiveSources } from './agency/archive';
+import { forecastSources } from './agency/forecast';
 import { OBSERVATIONS_URL, parseObservations } from './agency/observations';
-import { getText } from './http';
-import type { Source } from './source';
+import { warningSources } from './agency/warnings';
+import { airSources } from './air';
+import { hourlySources } from './met';
+import { roadSources } from './road';
+import { overHttps } from './source';
 
-export interface Sources {
-  observations: Source<Observation>;
-  forecast: Source<ForecastDay>;
-}
-
-export type SourceName = keyof Sources;
-
-function overHttps<Row>(url: string, parse: Source<Row>['parse']): Source<Row> {
-  return { parse, fetch: async (options) => parse(await getText(url), options) };
-}
-
-export const sources: Sources = {
+export const sources = {
   observations: overHttps(OBSERVATIONS_URL, parseObservations),
-  forecast: overHttps(FORECAST_URL, parseForecast),
+  ...forecastSources,
+  ...warningSources,
+  ...hourlySources,
+  ...roadSources,
+  ...airSources,
+  ...archiveSources,
 };
+
+export type Sources = typeof sources;
+export type SourceName = keyof Sources;

@@ -1,32 +1,53 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type DehydratedState, hashKey, type QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { type DehydratedState, hashKey } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 
-import type { SourceName } from '@/sources';
-import { ForecastDaySchema } from '@/weather/forecast';
-import { ObservationSchema } from '@/weather/observation';
-
+import type { CacheRules } from './cacheRule';
+import { airCache } from './feeds/air';
+import { archiveCache } from './feeds/archive';
+import { forecastCache } from './feeds/forecast';
+import { hourlyCache } from './feeds/hourly';
+import { observationsCache } from './feeds/observations';
+import { roadCache } from './feeds/road';
+import { warningsCache } from './feeds/warnings';
 import { pack, unpack, validRows } from './format';
+import { queryClient } from './queryClient';
 
-const ROW_SCHEMAS: Record<SourceName, v.GenericSchema> = {
-  observations: ObservationSchema,
-  forecast: ForecastDaySchema,
+const RULES: CacheRules = {
+  ...observationsCache,
+  ...forecastCache,
+  ...warningsCache,
+  ...hourlyCache,
+  ...roadCache,
+  ...airCache,
+  ...archiveCache,
 };
 
 // The stored shape is the app's own, so that an upgrade of the query library cannot change it.
 const EntrySchema = v.object({
-  key: v.tupleWithRest([v.picklist(Object.keys(ROW_SCHEMAS) as SourceName[])], v.string()),
+  key: v.tupleWithRest([v.picklist(Object.keys(RULES))], v.string()),
   updatedAt: v.number(),
   rows: v.unknown(),
 });
 
 type Entry = v.InferOutput<typeof EntrySchema>;
 
-function serialize({ clientState }: PersistedClient): string {
+function serialize({ clientState: { queries } }: PersistedClient): string {
+  const kept = Object.entries(RULES).flatMap(([name, { keep = 1 }]) =>
+    queries
+      .filter(({ queryKey }) => queryKey[0] === name)
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(0, keep),
+  );
   return pack(
-    clientState.queries.map(({ queryKey, state }) => ({
+    kept.map(({ queryKey, state }) => ({
       key: queryKey,
       updatedAt: state.dataUpdatedAt,
       rows: state.data,
@@ -35,8 +56,8 @@ function serialize({ clientState }: PersistedClient): string {
 }
 
 function revive({ key, updatedAt, rows }: Entry): DehydratedState['queries'] {
-  const data = validRows(ROW_SCHEMAS[key[0]], rows);
-  if (data.length === 0) return [];
+  const data = RULES[key[0]]!.revive(rows);
+  if (data === undefined) return [];
   const state = {
     data,
     dataUpdatedAt: updatedAt,
@@ -60,28 +81,54 @@ function deserialize(text: string): PersistedClient {
   return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
 }
 
-/**
- * Fills the client from the device and keeps the device up to date. False after a failed read:
- * the app then runs from memory, and what is stored stays untouched for the next start.
- */
-export async function persistCache(queryClient: QueryClient): Promise<boolean> {
-  const persister = createAsyncStoragePersister({
+// A new one each time: a kept one stops writing for as long as the clock has been set back.
+const newPersister = (): Persister => ({
+  ...createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'selge.cache',
     throttleTime: 0,
     serialize,
     deserialize,
+  }),
+  // The library would delete a cache that it could not read.
+  removeClient: () => undefined,
+});
+
+let lastWrite = Promise.resolve();
+let writeWaiting = false;
+
+/** Replies that arrive during one write share the next. */
+function write(): void {
+  if (writeWaiting) return;
+  writeWaiting = true;
+  lastWrite = lastWrite.then(() => {
+    writeWaiting = false;
+    return persistQueryClientSave({
+      queryClient,
+      persister: newPersister(),
+      // The library would drop a query whose last fetch failed.
+      dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    });
   });
-  const [, restored] = persistQueryClient({
-    queryClient,
-    // By default the library deletes a cache that it could not read, or that is a day old,
-    // and drops a query whose last fetch failed.
-    persister: { ...persister, removeClient: () => undefined },
-    maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+}
+
+/** Settles when every reply so far has been handed to the device. Never rejects. */
+export function cacheWritten(): Promise<void> {
+  return lastWrite;
+}
+
+/**
+ * Fills the client from the device and keeps the device up to date. False after a failed read:
+ * the app then runs from memory, and what is stored stays untouched for the next start.
+ */
+export async function openCache(): Promise<boolean> {
+  try {
+    await persistQueryClientRestore({ queryClient, persister: newPersister(), maxAge: Infinity });
+  } catch {
+    return false;
+  }
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') write();
   });
-  return restored.then(
-    () => true,
-    () => false,
-  );
+  return true;
 }

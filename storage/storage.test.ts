@@ -29,7 +29,9 @@ async function start() {
     import('.'),
     import('./settings'),
     import('./favourites'),
-    import('./queries'),
+    import('./queryClient'),
+    import('./feeds/observations'),
+    import('./feeds/forecast'),
   ]);
   return Object.assign({}, ...modules);
 }

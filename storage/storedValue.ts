@@ -11,7 +11,7 @@ export interface StoredState<T> {
 
 export interface StoredValue<T> {
   store: StoreApi<StoredState<T>>;
-  /** Rejects when the device's storage cannot be read, which is not the same as empty. */
+  /** Reads once. Rejects when the device's storage cannot be read, which is not the same as empty. */
   load: () => Promise<void>;
   get: () => T;
   /** Applies at once and saves in the background. Throws until a load has succeeded. */
@@ -34,9 +34,12 @@ export function storedValue<T>(key: string, revive: (data: unknown) => T): Store
   const get = (): T => store.getState().value;
 
   async function load(): Promise<void> {
-    const value = revive(unpack(await AsyncStorage.getItem(key)));
-    store.setState({ value, unsaved: false }, true);
+    if (loaded) return;
+    const text = await AsyncStorage.getItem(key);
+    // Another load may have ended meanwhile, and its value may have been changed since.
+    if (loaded) return;
     loaded = true;
+    store.setState({ value: revive(unpack(text)), unsaved: false }, true);
   }
 
   async function save(): Promise<void> {

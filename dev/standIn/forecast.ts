@@ -1,3 +1,4 @@
+import { FORECAST_URL } from '@/sources/agency/forecast';
 import { type Period, PERIODS, type Place, PLACES } from '@/weather/forecast';
 import { findStation, STATIONS } from '@/weather/stations';
 import { inTallinn, shiftDate } from '@/weather/time';
@@ -6,6 +7,7 @@ import { compassPoint } from '@/weather/wind';
 
 import { type SampleWeather, sampleWeather } from './climate';
 import type { Scenario } from './scenario';
+import { numberField, type StandIns, xml } from './standIn';
 import { DECLARATION, elements } from './xml';
 
 const PLACE_STATIONS: Record<Place, string> = {
@@ -92,3 +94,12 @@ export function forecastXml(now: number, scenario: Scenario = {}): string {
   });
   return `${DECLARATION}<forecasts>\n${days.join('')}</forecasts>\n`;
 }
+
+export const forecastFields = {
+  /** For every night, the nation and the six places alike. */
+  nightMinC: numberField,
+};
+
+export const forecastStandIns: StandIns = {
+  forecast: { prefix: FORECAST_URL, reply: ({ now }, scenario) => xml(forecastXml(now, scenario)) },
+};

@@ -1,17 +1,6 @@
-import type { SourceName } from '@/sources';
-import { FORECAST_URL } from '@/sources/agency/forecast';
-import { OBSERVATIONS_URL } from '@/sources/agency/observations';
-
-import { forecastXml } from './forecast';
-import { observationsXml } from './observations';
-import type { Scenario } from './scenario';
-
-export const SOURCE_BY_URL = new Map<string, SourceName>([
-  [OBSERVATIONS_URL, 'observations'],
-  [FORECAST_URL, 'forecast'],
-]);
-
-const WRITERS = { observations: observationsXml, forecast: forecastXml };
+import { STAND_INS } from './feeds';
+import type { Fault, Scenario } from './scenario';
+import type { Reply } from './standIn';
 
 /** Longer than the app waits. */
 const SLOW_MS = 15_000;
@@ -21,40 +10,33 @@ const ERROR_PAGE = {
   body: '<!DOCTYPE html>\n<html><head><title>Error</title></head><body><h1>Try again later</h1></body></html>',
 };
 
-export interface Reply {
-  status: number;
-  type: string;
-  body: string;
-  delayMs?: number;
+const SPOILERS: Record<Fault, (good: Reply) => Reply | undefined> = {
+  outage: () => undefined,
+  slow: (good) => ({ ...good, delayMs: SLOW_MS }),
+  429: () => ({ status: 429, ...ERROR_PAGE }),
+  500: () => ({ status: 500, ...ERROR_PAGE }),
+  html: () => ({ status: 200, ...ERROR_PAGE }),
+  empty: (good) => ({ ...good, status: 200, body: '' }),
+  truncated: (good) => ({ ...good, status: 200, body: good.body.slice(0, good.body.length / 2) }),
+};
+
+/** The name of the feed that has this address, if Selge reads one there. */
+export function feedAt(url: string): string | undefined {
+  const { href } = new URL(url);
+  return Object.keys(STAND_INS).find((name) => href.startsWith(STAND_INS[name]!.prefix));
 }
 
 /** What the provider would answer in this scenario. Undefined stands for a dropped connection. */
 export function sampleReply(
-  source: SourceName,
+  url: string,
   now: number,
   scenario: Scenario,
+  headers: Record<string, string> = {},
 ): Reply | undefined {
-  const good = {
-    status: 200,
-    type: 'text/xml; charset=utf-8',
-    body: WRITERS[source](now, scenario),
-  };
-  const fault = scenario[source];
-  switch (fault) {
-    case undefined:
-      return good;
-    case 'outage':
-      return undefined;
-    case 'slow':
-      return { ...good, delayMs: SLOW_MS };
-    case '429':
-    case '500':
-      return { status: Number(fault), ...ERROR_PAGE };
-    case 'html':
-      return { status: 200, ...ERROR_PAGE };
-    case 'empty':
-      return { ...good, body: '' };
-    case 'truncated':
-      return { ...good, body: good.body.slice(0, good.body.length / 2) };
-  }
+  const name = feedAt(url);
+  if (!name) return undefined;
+  const request = { url: new URL(url), headers: new Headers(headers), now };
+  const good = STAND_INS[name]!.reply(request, scenario);
+  const fault = scenario[name] as Fault | undefined;
+  return fault ? SPOILERS[fault](good) : good;
 }

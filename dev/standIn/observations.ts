@@ -1,10 +1,12 @@
 import { getPosition } from 'suncalc';
 
+import { OBSERVATIONS_URL } from '@/sources/agency/observations';
 import { FEED_STATIONS, isMain, type Station } from '@/weather/stations';
 import { round } from '@/weather/units';
 
 import { sampleWeather } from './climate';
 import type { Scenario } from './scenario';
+import { numberField, type StandIns, textField, xml } from './standIn';
 import { DECLARATION, elements } from './xml';
 
 function uvAt(instant: number, { lat, lon }: Station, cloud: number): number {
@@ -48,3 +50,20 @@ export function observationsXml(now: number, scenario: Scenario = {}): string {
   const rows = FEED_STATIONS.map((station) => row(station, instant, scenario)).join('');
   return `${DECLARATION}<observations timestamp="${Math.floor(instant / 1000)}">\n${rows}</observations>\n`;
 }
+
+export const observationsFields = {
+  tempC: numberField,
+  windMs: numberField,
+  pressureHpa: numberField,
+  uvIndex: numberField,
+  phenomenon: textField,
+  /** How far the time of every measurement lies in the past. */
+  ageMinutes: numberField,
+};
+
+export const observationsStandIns: StandIns = {
+  observations: {
+    prefix: OBSERVATIONS_URL,
+    reply: ({ now }, scenario) => xml(observationsXml(now, scenario)),
+  },
+};

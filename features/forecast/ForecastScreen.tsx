@@ -10,6 +10,7 @@ import { useMinute } from '@/hooks/useMinute';
 import { formatDayName, formatMoment, weekdayOf } from '@/i18n/dates';
 import { daysAhead, type ForecastDay, halfDay } from '@/weather/forecast';
 
+import { NextHours } from '../hourly/NextHours';
 import { HalfDaySection } from './HalfDaySection';
 
 function Days({ feed }: { feed: Feed<ForecastDay> }): ReactNode {
@@ -58,6 +59,7 @@ export function ForecastScreen(): ReactNode {
       <PinnedBanner feed={feed} />
       <FeedScroll feed={feed}>
         <Days feed={feed} />
+        <NextHours />
       </FeedScroll>
     </Screen>
   );

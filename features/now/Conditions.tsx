@@ -19,6 +19,7 @@ import { isDaylight, sunDay } from '@/weather/sun';
 import { inTallinn } from '@/weather/time';
 import { distance } from '@/weather/units';
 
+import { WarningLine } from '../warnings/WarningLine';
 import { Hero } from './Hero';
 import { PairGrid } from './PairGrid';
 import { conditionPairs, sunPairs } from './pairs';
@@ -79,6 +80,7 @@ export function Conditions({
         night={!isDaylight(measuredAt ? Date.parse(measuredAt) : now, station)}
       />
       <PairGrid pairs={conditionPairs(locale, observation ?? {})} />
+      <WarningLine county={station.county} />
       <FullerNeighbour station={station} />
       <PairGrid spread pairs={sunPairs(locale, sunDay(inTallinn(now).date, station))} />
       <FeedFooter feed={feed} credit={t('common.agency')} />

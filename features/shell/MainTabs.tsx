@@ -11,6 +11,10 @@ import { useLocale } from '@/hooks/useLocale';
 const TABS = [
   { route: 'index', title: 'now.title', icon: 'place' },
   { route: 'forecast', title: 'forecast.title', icon: 'lines' },
+  { route: 'map', title: 'map.title', icon: 'map' },
+  { route: 'warnings', title: 'warnings.title', icon: 'warning' },
+  { route: 'road', title: 'road.title', icon: 'car' },
+  { route: 'air', title: 'air.title', icon: 'air' },
 ] as const satisfies readonly { route: string; title: ParseKeys; icon: IconName }[];
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {

@@ -6,7 +6,7 @@ import { RailScroll } from '@/components/RailScroll';
 import { Remedy } from '@/components/Remedy';
 import { ThemeProvider } from '@/components/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { queryClient } from '@/storage/queries';
+import { queryClient } from '@/storage/queryClient';
 
 import { watchDevice } from './deviceEvents';
 import { Frame } from './Frame';

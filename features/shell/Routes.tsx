@@ -4,7 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useTheme } from '@/components/theme';
 import { useSetting } from '@/hooks/useSetting';
-import { forecastQuery, observationsQuery } from '@/storage/queries';
+import { forecastQuery } from '@/storage/feeds/forecast';
+import { observationsQuery } from '@/storage/feeds/observations';
 
 import { preloadStations } from '../stations/StationsScreen';
 import { UnsavedBanner } from './UnsavedBanner';

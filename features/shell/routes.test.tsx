@@ -2,49 +2,16 @@ import { impactAsync } from 'expo-haptics';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { addNetworkStateListener } from 'expo-network';
 import { requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Linking, Platform, RefreshControl } from 'react-native';
 
-import { sampleReply, SOURCE_BY_URL } from '@/dev/standIn';
-import { addFavourite, favourites } from '@/storage/favourites';
-import { queryClient } from '@/storage/queries';
-import { changeSettings, settings } from '@/storage/settings';
+import { favourites } from '@/storage/favourites';
+import { changeSettings } from '@/storage/settings';
+import { open, phone, press, settle } from '@/test/renderApp';
 
-import { startUp } from './startUp';
-
-const DEFAULTS = settings.get();
-let scenario;
-
-const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function press(name) {
-  fireEvent.press(screen.getAllByLabelText(name)[0]);
-  await settle();
-}
-
-async function open(initialUrl, stations = ['tallinn-harku', 'voru']) {
-  stations.forEach(addFavourite);
-  changeSettings({ onboarded: stations.length > 0 });
-  renderRouter('./app', { initialUrl });
-  await settle();
-  await settle();
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-07T14:32+02:00') });
-  scenario = { tempC: -3.4, windMs: 5, phenomenon: 'Light snowfall' };
-  globalThis.fetch = jest.fn(async (url) => {
-    const { status, body } = sampleReply(SOURCE_BY_URL.get(url), Date.now(), scenario);
-    return { ok: status === 200, status, headers: new Map(), text: async () => body };
-  });
-  await startUp();
-  settings.set(DEFAULTS);
-  favourites.set([]);
-  queryClient.clear();
-  jest.spyOn(console, 'error').mockClear();
+beforeEach(() => {
+  phone.scenario = { tempC: -3.4, windMs: 5, phenomenon: 'Light snowfall' };
 });
-
-afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 test.each([
   ['/', 'Light snow. Feels like −9°'],
@@ -94,7 +61,7 @@ test.each([
   ],
 ])('%s refreshes Now', async (_, trigger) => {
   await open('/');
-  scenario.tempC = 1.5;
+  phone.scenario.tempC = 1.5;
   act(trigger);
   await settle();
   expect(screen.getByLabelText('Temperature 1.5°')).toBeVisible();

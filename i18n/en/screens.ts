@@ -56,22 +56,6 @@ export const screens = {
     empty: 'You have no favourite stations.',
     pick: 'Pick a station',
   },
-  forecast: {
-    title: 'Forecast',
-    day: 'Daytime',
-    noWind: 'Selge has no wind figures for this time.',
-    expired: 'The saved forecast has run out.',
-    night: {
-      mon: 'Overnight into Monday',
-      tue: 'Overnight into Tuesday',
-      wed: 'Overnight into Wednesday',
-      thu: 'Overnight into Thursday',
-      fri: 'Overnight into Friday',
-      sat: 'Overnight into Saturday',
-      sun: 'Overnight into Sunday',
-    },
-    anyNight: 'Overnight',
-  },
   stations: {
     title: 'Stations',
     search: 'Search stations',
@@ -115,40 +99,5 @@ export const screens = {
     countiesHint: 'The counties whose weather warnings matter to you.',
     noCounties: 'None',
     seaWarnings: 'Sea warnings',
-  },
-  notifications: {
-    title: 'Notifications',
-    warningPushOn: 'New warnings',
-    morningOn: 'Morning summary',
-    frostOn: 'Night frost',
-    roadOn: 'Slippery roads',
-    airOn: 'Bad air',
-    at: 'at {{clock}}',
-    hour: 'Hour',
-    minute: 'Minute',
-    blocked: 'Notifications from Selge are blocked in the system settings.',
-    notSentYet:
-      'This version saves your choices, but does not show warnings or send notifications yet.',
-  },
-  about: {
-    title: 'About',
-    version: 'Version {{version}}',
-    notice:
-      'Selge is independent of its data providers. Forecasts and warnings are for information only.',
-    privacy: 'Privacy',
-    privacyText:
-      'No account, ads or tracking. Your location is read only when you tap “Find the nearest”, and is never stored or sent.',
-    weather: 'Observations and forecast',
-    weatherText:
-      "Estonian Environment Agency (Keskkonnaagentuur), CC BY 4.0. Selge writes the forecast text from the agency's data.",
-    roads: 'Road stations',
-    roadsText: 'Estonian Transport Administration (Transpordiamet), Tark Tee, CC BY-SA 3.0 EE.',
-    air: 'Air monitoring stations',
-    airText: 'Estonian Environmental Research Centre (Eesti Keskkonnauuringute Keskus).',
-    borders: 'County borders',
-    bordersText: 'Estonian Land Board (Maa-amet), 1 September 2018, simplified.',
-    design: 'Typeface and icons',
-    designText:
-      'Libre Franklin by Impallari Type and Weather Icons by Erik Flowers, both SIL OFL 1.1. Material Icons by Google, Apache 2.0.',
   },
 } as const;

@@ -59,22 +59,6 @@ export const screens: Translation<typeof english> = {
     empty: 'Sul ei ole ühtegi lemmikjaama.',
     pick: 'Vali jaam',
   },
-  forecast: {
-    title: 'Prognoos',
-    day: 'Päeval',
-    noWind: 'Selle aja kohta Selgel tuuleandmeid ei ole.',
-    expired: 'Salvestatud prognoos on aegunud.',
-    night: {
-      mon: 'Ööl vastu esmaspäeva',
-      tue: 'Ööl vastu teisipäeva',
-      wed: 'Ööl vastu kolmapäeva',
-      thu: 'Ööl vastu neljapäeva',
-      fri: 'Ööl vastu reedet',
-      sat: 'Ööl vastu laupäeva',
-      sun: 'Ööl vastu pühapäeva',
-    },
-    anyNight: 'Öösel',
-  },
   stations: {
     title: 'Jaamad',
     search: 'Otsi jaama',
@@ -118,40 +102,5 @@ export const screens: Translation<typeof english> = {
     countiesHint: 'Maakonnad, mille ilmahoiatused sulle korda lähevad.',
     noCounties: 'Valimata',
     seaWarnings: 'Merehoiatused',
-  },
-  notifications: {
-    title: 'Teavitused',
-    warningPushOn: 'Uued hoiatused',
-    morningOn: 'Hommikune ülevaade',
-    frostOn: 'Öökülm',
-    roadOn: 'Libedad teed',
-    airOn: 'Halb õhk',
-    at: 'kell {{clock}}',
-    hour: 'Tund',
-    minute: 'Minut',
-    blocked: 'Selge teavitused on süsteemi seadetes keelatud.',
-    notSentYet:
-      'See versioon salvestab sinu valikud, kuid ei näita veel hoiatusi ega saada teavitusi.',
-  },
-  about: {
-    title: 'Rakendusest',
-    version: 'Versioon {{version}}',
-    notice:
-      'Selge on andmete avaldajatest sõltumatu. Prognoosid ja hoiatused on üksnes informatiivsed.',
-    privacy: 'Privaatsus',
-    privacyText:
-      'Ei mingit kontot, reklaami ega jälgimist. Asukohta loetakse ainult siis, kui puudutad nuppu „Leia lähim“, ning seda ei salvestata ega saadeta kuhugi.',
-    weather: 'Vaatlused ja prognoos',
-    weatherText:
-      'Keskkonnaagentuur, CC BY 4.0. Prognoosi teksti koostab Selge agentuuri andmete põhjal.',
-    roads: 'Teeilmajaamad',
-    roadsText: 'Transpordiamet, Tark Tee, CC BY-SA 3.0 EE.',
-    air: 'Õhuseirejaamad',
-    airText: 'Eesti Keskkonnauuringute Keskus.',
-    borders: 'Maakonnapiirid',
-    bordersText: 'Maa-amet, 1. september 2018, lihtsustatud.',
-    design: 'Kiri ja ikoonid',
-    designText:
-      'Libre Franklin (Impallari Type) ja Weather Icons (Erik Flowers), mõlemad SIL OFL 1.1. Material Icons (Google), Apache 2.0.',
   },
 };

@@ -59,22 +59,6 @@ export const screens: Translation<typeof english> = {
     empty: 'В избранном нет станций.',
     pick: 'Выбрать станцию',
   },
-  forecast: {
-    title: 'Прогноз',
-    day: 'Днём',
-    noWind: 'На это время у Selge нет данных о ветре.',
-    expired: 'Сохранённый прогноз устарел.',
-    night: {
-      mon: 'В ночь на понедельник',
-      tue: 'В ночь на вторник',
-      wed: 'В ночь на среду',
-      thu: 'В ночь на четверг',
-      fri: 'В ночь на пятницу',
-      sat: 'В ночь на субботу',
-      sun: 'В ночь на воскресенье',
-    },
-    anyNight: 'Ночью',
-  },
   stations: {
     title: 'Станции',
     search: 'Поиск станции',
@@ -118,40 +102,5 @@ export const screens: Translation<typeof english> = {
     countiesHint: 'Уезды, для которых вам важны предупреждения о погоде.',
     noCounties: 'Не выбраны',
     seaWarnings: 'Предупреждения на море',
-  },
-  notifications: {
-    title: 'Уведомления',
-    warningPushOn: 'Новые предупреждения',
-    morningOn: 'Утренняя сводка',
-    frostOn: 'Ночные заморозки',
-    roadOn: 'Скользкие дороги',
-    airOn: 'Загрязнение воздуха',
-    at: 'в {{clock}}',
-    hour: 'Час',
-    minute: 'Минута',
-    blocked: 'Уведомления Selge отключены в настройках системы.',
-    notSentYet:
-      'Эта версия сохраняет ваш выбор, но пока не показывает предупреждений и не отправляет уведомлений.',
-  },
-  about: {
-    title: 'О приложении',
-    version: 'Версия {{version}}',
-    notice:
-      'Selge не связано с поставщиками данных. Прогнозы и предупреждения носят справочный характер.',
-    privacy: 'Ваши данные',
-    privacyText:
-      'Без учётной записи, рекламы и слежки. Геопозиция определяется, только когда вы нажимаете «Найти ближайшую», не сохраняется и никуда не отправляется.',
-    weather: 'Наблюдения и прогноз',
-    weatherText:
-      'Агентство окружающей среды Эстонии (Keskkonnaagentuur), CC BY 4.0. Текст прогноза Selge составляет по данным агентства.',
-    roads: 'Дорожные станции',
-    roadsText: 'Транспортный департамент Эстонии (Transpordiamet), Tark Tee, CC BY-SA 3.0 EE.',
-    air: 'Станции мониторинга воздуха',
-    airText: 'Эстонский центр исследований окружающей среды (Eesti Keskkonnauuringute Keskus).',
-    borders: 'Границы уездов',
-    bordersText: 'Земельный департамент Эстонии (Maa-amet), 1 сентября 2018 г., упрощены.',
-    design: 'Шрифт и значки',
-    designText:
-      'Libre Franklin (Impallari Type) и Weather Icons (Erik Flowers), SIL OFL 1.1. Material Icons (Google), Apache 2.0.',
   },
 };

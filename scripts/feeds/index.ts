@@ -7,12 +7,13 @@ import { writeParagraph } from '@/i18n/forecastWriter';
 import { LANGUAGES } from '@/i18n/languages';
 import { type SourceName, sources } from '@/sources';
 import { checkSize } from '@/sources/http';
-import type { Source } from '@/sources/source';
+import type { Parser } from '@/sources/source';
 import { type ForecastDay, halfDay, PERIODS } from '@/weather/forecast';
 import { WIND_UNITS } from '@/weather/units';
 
 import { main } from '../tools';
-import { checkLiveFeeds, noting } from './live';
+import { noting } from './check';
+import { checkLiveFeeds } from './live';
 
 const USAGE =
   'Usage: npm run feeds [-- SOURCE FILE | -- forecast FILE --text en|et|ru [--wind ms|kmh]]';
@@ -24,7 +25,7 @@ function oneOf<Word extends string>(what: string, words: readonly Word[], given:
   return word;
 }
 
-function readSaved<Row>(source: Source<Row>, file: string): Row[] {
+function readSaved<Row>(source: { parse: Parser<Row> }, file: string): Row[] {
   // npm runs a script from the project's root, wherever it was called.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   const notes = new Set<string>();

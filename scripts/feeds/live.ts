@@ -1,48 +1,38 @@
-import { sources } from '@/sources';
-import type { ReadOptions, Source } from '@/sources/source';
-import { ageInMinutes } from '@/weather/freshness';
+import { type Checks, noting } from './check';
+import { airChecks } from './checks/air';
+import { archiveChecks } from './checks/archive';
+import { forecastChecks } from './checks/forecast';
+import { hourlyChecks } from './checks/hourly';
+import { observationsChecks } from './checks/observations';
+import { roadChecks } from './checks/road';
+import { warningsChecks } from './checks/warnings';
 
-/** Options that note, once each, what the app does not know. */
-export function noting(notes: Set<string>): ReadOptions {
-  return {
-    now: Date.now(),
-    onUnknown: (kind, text) => notes.add(`unknown ${kind}: ${JSON.stringify(text)}`),
-  };
-}
+const CHECKS: Checks = {
+  ...observationsChecks,
+  ...forecastChecks,
+  ...warningsChecks,
+  ...hourlyChecks,
+  ...roadChecks,
+  ...airChecks,
+  ...archiveChecks,
+};
 
 export interface Report {
   ok: boolean;
   text: string;
 }
 
-async function check<Row>(
-  name: string,
-  source: Source<Row>,
-  describe: (rows: Row[]) => string,
-): Promise<Report> {
-  const notes = new Set<string>();
-  try {
-    const summary = describe(await source.fetch(noting(notes)));
-    return { ok: true, text: [`${name}: ${summary}`, ...notes].join('\n  ') };
-  } catch (error) {
-    return { ok: false, text: `${name}: ${(error as Error).message}` };
-  }
-}
-
 /** Reads every live feed through the app's own clients. */
 export function checkLiveFeeds(): Promise<Report[]> {
-  return Promise.all([
-    check(
-      'observations',
-      sources.observations,
-      (rows) =>
-        `${rows.length} stations, measured about ${ageInMinutes(rows[0]!.measuredAt, Date.now())} min ago`,
-    ),
-    check(
-      'forecast',
-      sources.forecast,
-      (days) =>
-        `${days.length} days, ${days[0]!.date} to ${days.at(-1)!.date} (the feed gives no issue time)`,
-    ),
-  ]);
+  return Promise.all(
+    Object.entries(CHECKS).map(async ([name, check]) => {
+      const notes = new Set<string>();
+      try {
+        const summary = await check(noting(notes));
+        return { ok: true, text: [`${name}: ${summary}`, ...notes].join('\n  ') };
+      } catch (error) {
+        return { ok: false, text: `${name}: ${(error as Error).message}` };
+      }
+    }),
+  );
 }

@@ -10,7 +10,7 @@ import { fold } from '@/weather/text';
 import { isCalendarDate } from '@/weather/time';
 
 import { FeedError } from '../feedError';
-import type { ReadOptions } from '../source';
+import { overHttps, type ReadOptions } from '../source';
 import { readInlandWind } from './forecastWind';
 import { extremes, readNumber, readPhenomenon } from './values';
 import { childrenNamed, fieldsOf, readRoot, type XmlElement } from './xml';
@@ -93,3 +93,5 @@ export function parseForecast(reply: string, options: ReadOptions): ForecastDay[
   if (byDate.size === 0) throw new FeedError('malformed', 'the reply has no forecast for any date');
   return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
 }
+
+export const forecastSources = { forecast: overHttps(FORECAST_URL, parseForecast) };

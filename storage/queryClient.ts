@@ -1,9 +1,5 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-
-import { sources } from '@/sources';
-import { type ForecastDay, keepIssueTime } from '@/weather/forecast';
-import type { Observation } from '@/weather/observation';
 
 /** The agency updates its observations this often. */
 const REFRESH_MS = 10 * millisecondsInMinute;
@@ -23,15 +19,4 @@ export const queryClient = new QueryClient({
       retry: false,
     },
   },
-});
-
-export const observationsQuery = queryOptions({
-  queryKey: ['observations'],
-  queryFn: (): Promise<Observation[]> => sources.observations.fetch({ now: Date.now() }),
-});
-
-export const forecastQuery = queryOptions({
-  queryKey: ['forecast'],
-  queryFn: async ({ client, queryKey }): Promise<ForecastDay[]> =>
-    keepIssueTime(await sources.forecast.fetch({ now: Date.now() }), client.getQueryData(queryKey)),
 });

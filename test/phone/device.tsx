@@ -12,13 +12,6 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  setNotificationChannelAsync: jest.fn(async () => null),
-}));
-
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   PermissionStatus: { GRANTED: 'granted' },

@@ -1,0 +1,1 @@
+export { RoadScreen as default } from '@/features/road/RoadScreen';

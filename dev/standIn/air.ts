@@ -1,0 +1,5 @@
+import type { StandIns } from './standIn';
+
+export const airFields = {};
+
+export const airStandIns: StandIns = {};

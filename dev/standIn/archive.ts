@@ -1,0 +1,5 @@
+import type { StandIns } from './standIn';
+
+export const archiveFields = {};
+
+export const archiveStandIns: StandIns = {};

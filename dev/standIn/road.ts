@@ -1,0 +1,5 @@
+import type { StandIns } from './standIn';
+
+export const roadFields = {};
+
+export const roadStandIns: StandIns = {};

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { TabTitle } from '@/components/TitleBar';
+import { useLocale } from '@/hooks/useLocale';
+
+export function MapScreen(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Screen>
+      <TabTitle title={t('map.title')} />
+    </Screen>
+  );
+}

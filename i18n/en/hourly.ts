@@ -1,0 +1,1 @@
+export const hourly = { title: 'Next 24 hours' } as const;

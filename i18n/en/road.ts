@@ -1,0 +1,1 @@
+export const road = { title: 'Road' } as const;

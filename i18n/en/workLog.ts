@@ -1,0 +1,1 @@
+export const workLog = { title: 'Work log' } as const;

@@ -1,0 +1,1 @@
+export const hourly = { title: 'Järgmised 24 tundi' };

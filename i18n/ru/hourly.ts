@@ -1,0 +1,1 @@
+export const hourly = { title: 'Ближайшие 24 часа' };

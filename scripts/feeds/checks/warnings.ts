@@ -1,0 +1,3 @@
+import type { Checks } from '../check';
+
+export const warningsChecks: Checks = {};

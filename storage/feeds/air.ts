@@ -1,0 +1,3 @@
+import type { CacheRules } from '../cacheRule';
+
+export const airCache: CacheRules = {};
