@@ -9,6 +9,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 
+import { validRows } from '@/weather/fields';
+
 import type { CacheRules } from './cacheRule';
 import { airCache } from './feeds/air';
 import { archiveCache } from './feeds/archive';
@@ -17,7 +19,7 @@ import { hourlyCache } from './feeds/hourly';
 import { observationsCache } from './feeds/observations';
 import { roadCache } from './feeds/road';
 import { warningsCache } from './feeds/warnings';
-import { pack, unpack, validRows } from './format';
+import { pack, unpack } from './format';
 import { queryClient } from './queryClient';
 
 const RULES: CacheRules = {

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 
-import { validRows } from './format';
+import { validRows } from '@/weather/fields';
 
 /** How one source's replies are kept on the device. */
 export interface CacheRule {

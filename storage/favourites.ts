@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
-import { instant } from '@/weather/fields';
+import { instant, validRows } from '@/weather/fields';
 import { findStation } from '@/weather/stations';
 
-import { validRows } from './format';
 import { storedValue } from './storedValue';
 
 export const FAVOURITE_LIMIT = 10;

@@ -13,15 +13,3 @@ export function unpack(text: string | null): unknown {
   const envelope = v.safeParse(Envelope, text);
   return envelope.success ? envelope.output.data : undefined;
 }
-
-/** The rows that are whole: a damaged row costs only itself. */
-export function validRows<Schema extends v.GenericSchema>(
-  schema: Schema,
-  rows: unknown,
-): v.InferOutput<Schema>[] {
-  if (!Array.isArray(rows)) return [];
-  return rows.flatMap((row) => {
-    const result = v.safeParse(schema, row);
-    return result.success ? [result.output] : [];
-  });
-}

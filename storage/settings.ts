@@ -3,9 +3,9 @@ import * as v from 'valibot';
 
 import { findLanguage, type Language, LANGUAGES } from '@/i18n/languages';
 import { COUNTIES } from '@/weather/counties';
+import { validRows } from '@/weather/fields';
 import { PRESSURE_UNITS, WIND_UNITS } from '@/weather/units';
 
-import { validRows } from './format';
 import { storedValue } from './storedValue';
 
 export const THEMES = ['system', 'light', 'dark'] as const;

@@ -12,3 +12,15 @@ export const instant = v.pipe(
   v.string(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
+
+/** The rows that are whole: a damaged row costs only itself. */
+export function validRows<Schema extends v.GenericSchema>(
+  schema: Schema,
+  rows: unknown,
+): v.InferOutput<Schema>[] {
+  if (!Array.isArray(rows)) return [];
+  return rows.flatMap((row) => {
+    const result = v.safeParse(schema, row);
+    return result.success ? [result.output] : [];
+  });
+}
