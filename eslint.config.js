@@ -10,7 +10,7 @@ const LAYERS = [
   ['widgets'],
   ['storage'],
   ['sources'],
-  ['i18n'],
+  ['i18n', 'design'],
   ['weather'],
 ];
 const TOOLING = ['dev', 'e2e', 'scripts', 'test'];
@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   { files: ['sources/http.ts'], rules: { 'no-restricted-globals': 'off' } },
   {
-    files: inside(['storage', 'sources', 'i18n', 'weather']),
+    files: inside(['storage', 'sources', 'i18n', 'design', 'weather']),
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native', 'react-i18next'] },
   },

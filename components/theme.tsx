@@ -1,18 +1,12 @@
 import { createContext, type PropsWithChildren, type ReactNode, use, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { PALETTES } from '@/design/tokens';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useSetting } from '@/hooks/useSetting';
 
-const PALETTES = {
-  dark: { ground: '#000000', ink: '#ffffff', muted: '#a3a3a3' },
-  light: { ground: '#ffffff', ink: '#000000', muted: '#5c5c5c' },
-};
+export { FONT, HAZARD_COLOURS } from '@/design/tokens';
 
-/** Colour means hazard and nothing else. The keys are the agency's warning levels. */
-export const HAZARD_COLOURS = { 1: '#F2C200', 2: '#F27A00', 3: '#E5322D' };
-
-export const FONT = 'LibreFranklin_400Regular';
 export const HERO_SIZE = 88;
 export const TOUCH_SIZE = 48;
 
