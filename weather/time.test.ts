@@ -1,5 +1,5 @@
 import { isOld } from './freshness';
-import { inTallinn, isCalendarDate, shiftDate } from './time';
+import { fromTallinn, inTallinn, isCalendarDate, shiftDate } from './time';
 
 test.each([
   ['2027-03-28T00:30Z', '2027-03-28', '02:30'],
@@ -24,6 +24,28 @@ test('every hour of 2020 to 2034 agrees with the time zone database', () => {
     if (`${date} ${clock}` !== database.format(time)) wrong.push(time);
   }
   expect(wrong).toEqual([]);
+});
+
+test.each([
+  ['2027-01-15', '07:00', '2027-01-15T05:00Z'],
+  ['2027-07-15', '00:30:15', '2027-07-14T21:30:15Z'],
+  ['2027-01-01', '00:00', '2026-12-31T22:00Z'],
+  ['2027-03-28', '02:59', '2027-03-28T00:59Z'],
+  ['2027-03-28', '03:30', '2027-03-28T01:30Z'],
+  ['2027-03-28', '04:00', '2027-03-28T01:00Z'],
+  ['2027-10-31', '03:30', '2027-10-31T00:30Z'],
+  ['2027-10-31', '04:00', '2027-10-31T02:00Z'],
+])('%s %s in Tallinn is %s', (date, clock, instant) => {
+  expect(fromTallinn(date, clock)).toBe(Date.parse(instant));
+});
+
+test.each([
+  ['2027-02-30', '07:00'],
+  ['2027-01-15', '25:00'],
+  ['2027-01-15', ''],
+  ['', '07:00'],
+])('%j %j is no instant', (date, clock) => {
+  expect(fromTallinn(date, clock)).toBeNaN();
 });
 
 test('dates shift across clock changes, months and leap days', () => {
