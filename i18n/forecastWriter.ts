@@ -101,15 +101,26 @@ function writeRegions(locale: Locale, facts: HalfDay): string[] {
   return [...sentenceByPlaces.values()];
 }
 
-/** Sky, temperature, wind, regions. A sentence with no facts is left out. */
-export function writeParagraph(locale: Locale, facts: HalfDay): string {
-  const sentences = [
+function writeNational(locale: Locale, facts: HalfDay): (string | undefined)[] {
+  return [
     facts.phenomenon && locale.t(`phenomena.${facts.phenomenon}.sentence`),
     writeTemperature(locale, facts),
     facts.wind && writeWind(locale, facts.wind),
-    ...writeRegions(locale, facts),
-  ].filter((sentence) => sentence !== undefined);
+  ];
+}
 
+function joinSentences(locale: Locale, drafts: (string | undefined)[]): string {
+  const sentences = drafts.filter((sentence) => sentence !== undefined);
   if (sentences.length === 0) return locale.t('forecastText.nothing');
   return sentences.map((text) => text.charAt(0).toUpperCase() + text.slice(1)).join(' ');
+}
+
+/** The paragraph without its regional notes, for notifications and widgets. */
+export function writeOutlook(locale: Locale, facts: HalfDay): string {
+  return joinSentences(locale, writeNational(locale, facts));
+}
+
+/** Sky, temperature, wind, regions. A sentence with no facts is left out. */
+export function writeParagraph(locale: Locale, facts: HalfDay): string {
+  return joinSentences(locale, [...writeNational(locale, facts), ...writeRegions(locale, facts)]);
 }
