@@ -45,10 +45,25 @@ export function formatDayName(locale: Locale, date: string, now: number): string
   return locale.t('time.day', partsOf(locale, date));
 }
 
-/** When something was measured or received. A time that is not today carries its day. */
+/** "Thu 7 Jan, 14:20" */
+export function formatDateTime(locale: Locale, instant: string | number): string {
+  const { date, clock } = inTallinn(instant);
+  return locale.t('time.dateAndClock', { clock, date: formatDate(locale, date) });
+}
+
+/** "14:20" today, and "Thu 7 Jan, 14:20" on any other day. */
+export function formatTime(locale: Locale, instant: string | number, now: number): string {
+  const { date, clock } = inTallinn(instant);
+  return date === inTallinn(now).date ? clock : formatDateTime(locale, instant);
+}
+
+/**
+ * When something happened: `measured` is an estimate ("about 14:20") and `measuredExactly` is not.
+ * A time that is not today carries its day.
+ */
 export function formatMoment(
   locale: Locale,
-  event: 'measured' | 'received',
+  event: 'measured' | 'measuredExactly' | 'received' | 'checked',
   instant: string,
   now: number,
 ): string {

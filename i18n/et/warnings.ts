@@ -1,1 +1,67 @@
-export const warnings = { title: 'Hoiatused' };
+import type { Translation } from '../catalogue';
+import type { warnings as english } from '../en/warnings';
+
+export const warnings: Translation<typeof english> = {
+  title: 'Hoiatused',
+  none: 'Sinu maakondades kehtivaid hoiatusi ei ole.',
+  upcoming: 'Tulekul',
+  advance: 'Eelhoiatus',
+  inLanguage: {
+    en: 'Inglise keeles',
+    et: 'Eesti keeles',
+    ru: 'Vene keeles',
+  },
+  levels: {
+    '1': '1.\u00a0tase, ilm võib olla ohtlik',
+    '2': '2.\u00a0tase, ohtlik ilm',
+    '3': '3.\u00a0tase, eriti ohtlik ilm',
+  },
+  at: {
+    today: 'täna {{clock}}',
+    tomorrow: 'homme {{clock}}',
+    dated: '{{date}}, {{clock}}',
+  },
+  until: {
+    today: 'Täna kuni {{clock}}',
+    tomorrow: 'Lõpeb homme {{clock}}',
+    dated: 'Lõpeb {{date}}, {{clock}}',
+  },
+  anyType: 'Ilmahoiatus',
+  types: {
+    Wind: 'Tugev tuul',
+    'Glazed ice': 'Jäide',
+    Fog: 'Udu',
+    Thunderstorm: 'Äike',
+    'Heavy rain': 'Tugev vihmasadu',
+    'Heavy snow': 'Tugev lumesadu',
+    Blizzard: 'Tuisk',
+    'Severe cold': 'Pakane',
+    Heat: 'Kuumus',
+    'High fire danger': 'Kõrge tuleoht',
+    'Dangerous water level': 'Ohtlik veetase',
+  },
+  allCounties: 'Kõik maakonnad',
+  areas: {
+    harju: 'Harjumaa',
+    hiiu: 'Hiiumaa',
+    'ida-viru': 'Ida-Virumaa',
+    jogeva: 'Jõgevamaa',
+    jarva: 'Järvamaa',
+    laane: 'Läänemaa',
+    'laane-viru': 'Lääne-Virumaa',
+    polva: 'Põlvamaa',
+    parnu: 'Pärnumaa',
+    rapla: 'Raplamaa',
+    saare: 'Saaremaa',
+    tartu: 'Tartumaa',
+    valga: 'Valgamaa',
+    viljandi: 'Viljandimaa',
+    voru: 'Võrumaa',
+    peipsi: 'Peipsi järv',
+    'gulf-of-finland-east': 'Soome lahe idaosa',
+    'gulf-of-finland-west': 'Soome lahe lääneosa',
+    'baltic-north': 'Läänemere põhjaosa',
+    vainameri: 'Väinameri',
+    'gulf-of-riga-north': 'Liivi lahe põhjaosa',
+  },
+};

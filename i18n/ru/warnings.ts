@@ -1,1 +1,67 @@
-export const warnings = { title: 'Предупреждения' };
+import type { Translation } from '../catalogue';
+import type { warnings as english } from '../en/warnings';
+
+export const warnings: Translation<typeof english> = {
+  title: 'Предупреждения',
+  none: 'В ваших уездах нет действующих предупреждений.',
+  upcoming: 'Ожидаются',
+  advance: 'Предварительное',
+  inLanguage: {
+    en: 'На английском',
+    et: 'На эстонском',
+    ru: 'На русском',
+  },
+  levels: {
+    '1': 'Уровень\u00a01, погода может быть опасной',
+    '2': 'Уровень\u00a02, опасная погода',
+    '3': 'Уровень\u00a03, особо опасная погода',
+  },
+  at: {
+    today: 'сегодня {{clock}}',
+    tomorrow: 'завтра {{clock}}',
+    dated: '{{date}}, {{clock}}',
+  },
+  until: {
+    today: 'Сегодня до {{clock}}',
+    tomorrow: 'До завтра, {{clock}}',
+    dated: 'До {{date}}, {{clock}}',
+  },
+  anyType: 'Предупреждение о погоде',
+  types: {
+    Wind: 'Сильный ветер',
+    'Glazed ice': 'Гололёд',
+    Fog: 'Туман',
+    Thunderstorm: 'Гроза',
+    'Heavy rain': 'Сильный дождь',
+    'Heavy snow': 'Сильный снегопад',
+    Blizzard: 'Метель',
+    'Severe cold': 'Сильный мороз',
+    Heat: 'Жара',
+    'High fire danger': 'Высокая пожароопасность',
+    'Dangerous water level': 'Опасный уровень воды',
+  },
+  allCounties: 'Все уезды',
+  areas: {
+    harju: 'Харьюмаа',
+    hiiu: 'Хийумаа',
+    'ida-viru': 'Ида-Вирумаа',
+    jogeva: 'Йыгевамаа',
+    jarva: 'Ярвамаа',
+    laane: 'Ляэнемаа',
+    'laane-viru': 'Ляэне-Вирумаа',
+    polva: 'Пылвамаа',
+    parnu: 'Пярнумаа',
+    rapla: 'Рапламаа',
+    saare: 'Сааремаа',
+    tartu: 'Тартумаа',
+    valga: 'Валгамаа',
+    viljandi: 'Вильяндимаа',
+    voru: 'Вырумаа',
+    peipsi: 'Чудское озеро',
+    'gulf-of-finland-east': 'Восточная часть Финского залива',
+    'gulf-of-finland-west': 'Западная часть Финского залива',
+    'baltic-north': 'Северная часть Балтийского моря',
+    vainameri: 'Вяйнамери',
+    'gulf-of-riga-north': 'Северная часть Рижского залива',
+  },
+};

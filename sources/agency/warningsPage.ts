@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import { isCalendarDate } from '@/weather/time';
+
+import { FeedError } from '../feedError';
+import { parseJson } from '../json';
+
+const ASSIGNMENT = /["']warningsData["']\s*\]\s*=\s*\{/;
+
+export interface WarningsPage {
+  /** The Tallinn dates that the page covers. */
+  dates: string[];
+  /** Unchecked, and repeated under each date that they touch. */
+  rows: unknown[];
+}
+
+/** The object that opens at `start`, found by matching braces outside strings. */
+function objectAt(text: string, start: number): string {
+  let depth = 0;
+  let inString = false;
+  for (let at = start; at < text.length; at++) {
+    const character = text[at];
+    if (character === '\\') at++;
+    else if (character === '"') inString = !inString;
+    else if (inString) continue;
+    else if (character === '{') depth++;
+    else if (character === '}' && --depth === 0) return text.slice(start, at + 1);
+  }
+  throw new FeedError('malformed', 'the reply is cut short: warningsData does not end');
+}
+
+function dataIn(reply: string): string {
+  const text = reply.trim();
+  if (text === '') throw new FeedError('malformed', 'the reply is empty');
+  if (text.startsWith('{')) return text;
+  const found = ASSIGNMENT.exec(text);
+  if (!found) throw new FeedError('malformed', 'the reply holds no warningsData');
+  return objectAt(text, found.index + found[0].length - 1);
+}
+
+// A warning in another shape counts as one unreadable row.
+const EntrySchema = v.fallback(v.object({ ROWS: v.array(v.unknown()) }), { ROWS: [null] });
+
+// The site writes an empty object as [].
+const DaySchema = v.union([
+  v.strictTuple([]),
+  v.pipe(
+    v.object({ DATA: v.record(v.string(), EntrySchema) }),
+    v.transform(({ DATA }) => Object.values(DATA).flatMap(({ ROWS }) => ROWS)),
+  ),
+]);
+
+/** Takes the agency's page, or the bare value of its `warningsData`. Nothing is evaluated. */
+export function readWarningsPage(reply: string): WarningsPage {
+  const days = parseJson(v.record(v.string(), DaySchema), dataIn(reply), 'warnings by date');
+  const dates = Object.keys(days).filter(isCalendarDate);
+  if (dates.length === 0) throw new FeedError('malformed', 'the reply covers no date');
+  return { dates, rows: Object.values(days).flat() };
+}

@@ -1,0 +1,136 @@
+import * as v from 'valibot';
+
+import { COUNTIES, type County } from './counties';
+import { instant } from './fields';
+
+export const WATERS = [
+  'peipsi',
+  'gulf-of-finland-east',
+  'gulf-of-finland-west',
+  'baltic-north',
+  'vainameri',
+  'gulf-of-riga-north',
+] as const;
+
+export const AREAS = [...COUNTIES, ...WATERS] as const;
+
+export const WARNING_LEVELS = [1, 2, 3] as const;
+
+export const WARNING_TYPES = [
+  'Wind',
+  'Glazed ice',
+  'Fog',
+  'Thunderstorm',
+  'Heavy rain',
+  'Heavy snow',
+  'Blizzard',
+  'Severe cold',
+  'Heat',
+  'High fire danger',
+  'Dangerous water level',
+] as const;
+
+export type Area = (typeof AREAS)[number];
+export type WarningLevel = (typeof WARNING_LEVELS)[number];
+export type WarningType = (typeof WARNING_TYPES)[number];
+
+const maybeText = v.optional(v.string());
+
+/** One stretch of time in one area. An id covers several of each, so it is no list key. */
+export const WarningSchema = v.object({
+  id: v.string(),
+  area: v.picklist(AREAS),
+  isSea: v.boolean(),
+  /** One of WARNING_TYPES, or else the provider's words. Empty if it gave none. */
+  type: v.string(),
+  /** The provider's Estonian words for a type that the app does not know. */
+  typeEt: maybeText,
+  level: v.picklist(WARNING_LEVELS),
+  validFrom: instant,
+  validTo: instant,
+  textEt: maybeText,
+  textEn: maybeText,
+  textRu: maybeText,
+  /** An advance notice: the agency may yet issue, move or withdraw it. */
+  advance: v.boolean(),
+  firstSeenAt: instant,
+  notified: v.boolean(),
+});
+
+export type Warning = v.InferOutput<typeof WarningSchema>;
+
+/** One stretch of a warning with all its areas. */
+export interface MergedWarning extends Omit<Warning, 'area' | 'isSea'> {
+  /** Unique in a merged list. */
+  key: string;
+  areas: Area[];
+}
+
+/** Whose warnings are wanted. The settings have this shape. */
+export interface WarningScope {
+  counties: readonly County[];
+  seaWarnings: boolean;
+}
+
+export type WarningWindow = Pick<Warning, 'validFrom' | 'validTo'>;
+
+export interface CurrentWarnings {
+  active: MergedWarning[];
+  upcoming: MergedWarning[];
+}
+
+export function isInForce({ validFrom, validTo }: WarningWindow, now: number): boolean {
+  return Date.parse(validFrom) <= now && now < Date.parse(validTo);
+}
+
+/** Those that have not ended: the highest level first, then land before water, then by start. */
+export function warningsFor(
+  warnings: readonly Warning[],
+  { counties, seaWarnings }: WarningScope,
+  now: number,
+): Warning[] {
+  const wanted = new Set<Area>(seaWarnings ? [...counties, ...WATERS] : counties);
+  return warnings
+    .filter(({ area, validTo }) => wanted.has(area) && now < Date.parse(validTo))
+    .sort(
+      (a, b) =>
+        b.level - a.level ||
+        Number(a.isSea) - Number(b.isSea) ||
+        Date.parse(a.validFrom) - Date.parse(b.validFrom) ||
+        AREAS.indexOf(a.area) - AREAS.indexOf(b.area),
+    );
+}
+
+/** Joins the records that differ only in their area, and keeps their order. */
+export function mergeAreas(warnings: readonly Warning[]): MergedWarning[] {
+  const merged = new Map<string, MergedWarning>();
+  for (const { area, isSea: _, ...warning } of warnings) {
+    const { id, type, level, validFrom, validTo, advance, textEt, textEn } = warning;
+    const key = JSON.stringify([id, type, level, validFrom, validTo, advance, textEt, textEn]);
+    if (!merged.has(key)) merged.set(key, { ...warning, key, areas: [] });
+    merged.get(key)!.areas.push(area);
+  }
+  return [...merged.values()];
+}
+
+/** What a reader is shown at this time. Each list has the highest level first. */
+export function currentWarnings(
+  warnings: readonly Warning[],
+  scope: WarningScope,
+  now: number,
+): CurrentWarnings {
+  const merged = mergeAreas(warningsFor(warnings, scope, now));
+  return {
+    active: merged.filter((warning) => isInForce(warning, now)),
+    upcoming: merged.filter((warning) => !isInForce(warning, now)),
+  };
+}
+
+/** Carries the app's own fields over to a new reply, by id. */
+export function keepOwnFields(fresh: Warning[], earlier: Warning[] = []): Warning[] {
+  const known = new Map(earlier.map((warning) => [warning.id, warning]));
+  return fresh.map((warning) => {
+    const { firstSeenAt, notified } = known.get(warning.id) ?? warning;
+    return { ...warning, firstSeenAt, notified };
+  });
+}
