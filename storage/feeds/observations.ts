@@ -4,10 +4,15 @@ import { sources } from '@/sources';
 import { type Observation, ObservationSchema } from '@/weather/observation';
 
 import { type CacheRules, someRows } from '../cacheRule';
+import { recordHistory } from '../history';
 
 export const observationsQuery = queryOptions({
   queryKey: ['observations'],
-  queryFn: (): Promise<Observation[]> => sources.observations.fetch({ now: Date.now() }),
+  queryFn: async (): Promise<Observation[]> => {
+    const observations = await sources.observations.fetch({ now: Date.now() });
+    void recordHistory(observations);
+    return observations;
+  },
 });
 
 export const observationsCache: CacheRules = {
