@@ -9,16 +9,26 @@ export function useFavourites(): Station[] {
   return useMemo(() => list.flatMap(({ stationId }) => findStation(stationId) ?? []), [list]);
 }
 
-const useShownId = create<{ id?: string }>(() => ({}));
+const useShown = create<{ id?: string; jumps: number }>(() => ({ jumps: 0 }));
 
 /** Turns Now to a favourite's page. */
 export function showFavourite(id: string): void {
-  useShownId.setState({ id });
+  useShown.setState(({ jumps }) => ({ id, jumps: jumps + 1 }));
+}
+
+/** Notes the page that a swipe has reached. */
+export function followSwipe(id: string): void {
+  useShown.setState({ id });
+}
+
+/** Counts the turns that were not swipes. */
+export function useJumps(): number {
+  return useShown((state) => state.jumps);
 }
 
 /** The favourite on Now: the first, until another is swiped to or opened. */
 export function useShownFavourite(): Station | undefined {
   const stations = useFavourites();
-  const shownId = useShownId((state) => state.id);
+  const shownId = useShown((state) => state.id);
   return stations.find((station) => station.id === shownId) ?? stations[0];
 }

@@ -6,7 +6,7 @@ import { RailScroll } from '@/components/RailScroll';
 import { Remedy } from '@/components/Remedy';
 import { Screen } from '@/components/Screen';
 import { TabTitle } from '@/components/TitleBar';
-import { showFavourite, useFavourites, useShownFavourite } from '@/hooks/useFavourites';
+import { useFavourites, useShownFavourite } from '@/hooks/useFavourites';
 import { useObservations } from '@/hooks/useFeed';
 import { useLocale } from '@/hooks/useLocale';
 import { stationName } from '@/i18n/names';
@@ -44,7 +44,7 @@ export function NowScreen(): ReactNode {
       <Pager
         stations={stations}
         index={stations.indexOf(shown)}
-        onTurn={(station) => showFavourite(station.id)}
+
         renderPage={(station) => <Conditions station={station} feed={feed} />}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -10,19 +10,20 @@ import {
 import { Dots } from '@/components/Dots';
 import { Tap } from '@/components/Tap';
 import { useTheme } from '@/components/theme';
+import { followSwipe, showFavourite, useJumps } from '@/hooks/useFavourites';
 import { useLocale } from '@/hooks/useLocale';
 import type { Station } from '@/weather/stations';
 
 interface Props {
   stations: Station[];
   index: number;
-  onTurn: (station: Station) => void;
   renderPage: (station: Station) => ReactNode;
 }
 
-function PageDots({ stations, index, onTurn }: Omit<Props, 'renderPage'>): ReactNode {
+function PageDots({ stations, index }: Props): ReactNode {
   const { t } = useLocale();
-  const turnBy = (step: number): void => onTurn(stations.at((index + step) % stations.length)!);
+  const turnBy = (step: number): void =>
+    showFavourite(stations.at((index + step) % stations.length)!.id);
   return (
     <Tap
       label={t('now.nextStation', { position: index + 1, total: stations.length })}
@@ -37,56 +38,49 @@ function PageDots({ stations, index, onTurn }: Omit<Props, 'renderPage'>): React
 }
 
 /** Draws the open page first, and its two neighbours when there is time. */
-export function Pager({ stations, index, onTurn, renderPage }: Props): ReactNode {
+function Pages({ stations, index, renderPage }: Props): ReactNode {
   const width = useTheme().columnWidth;
   const scroller = useRef<ScrollView>(null);
-  /** The page that the scroll view is at, so that a swipe in progress is left alone. */
-  const scrolledTo = useRef(index);
+  const [start] = useState({ x: index * width, y: 0 });
   const settledIndex = useDeferredValue(index, -Infinity);
-
-  useEffect(() => {
-    if (scrolledTo.current === index) return;
-    scrolledTo.current = index;
-    scroller.current?.scrollTo({ x: index * width, animated: false });
-  }, [index, width]);
 
   function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     // A hidden or resizing pager also scrolls, and that is not the user turning a page.
     if (Math.abs(nativeEvent.contentSize.width - stations.length * width) > stations.length) return;
-    const page = Math.round(nativeEvent.contentOffset.x / width);
-    const station = stations[page];
-    if (!station || page === scrolledTo.current) return;
-    scrolledTo.current = page;
-    onTurn(station);
+    const station = stations[Math.round(nativeEvent.contentOffset.x / width)];
+    if (station) followSwipe(station.id);
   }
 
   return (
+    <ScrollView
+      ref={scroller}
+      testID="pager"
+      horizontal
+      pagingEnabled
+      contentOffset={start}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={follow}
+      onContentSizeChange={() => scroller.current?.scrollTo({ x: index * width, animated: false })}
+    >
+      {stations.map((station, page) => (
+        <View key={station.id} aria-hidden={page !== index} style={{ width, height: '100%' }}>
+          {(page === index || Math.abs(page - settledIndex) <= 1) && renderPage(station)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function Pager(props: Props): ReactNode {
+  const { stations } = props;
+  const { columnWidth } = useTheme();
+  const jumps = useJumps();
+  return (
     <>
-      {stations.length > 1 ? (
-        <PageDots stations={stations} index={index} onTurn={onTurn} />
-      ) : (
-        <View style={styles.noDots} />
-      )}
-      <ScrollView
-        // Another order or width starts afresh, at the open page.
-        key={[width, ...stations.map((station) => station.id)].join()}
-        ref={scroller}
-        testID="pager"
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={follow}
-        onContentSizeChange={() =>
-          scroller.current?.scrollTo({ x: index * width, animated: false })
-        }
-      >
-        {stations.map((station, page) => (
-          <View key={station.id} aria-hidden={page !== index} style={{ width, height: '100%' }}>
-            {(page === index || Math.abs(page - settledIndex) <= 1) && renderPage(station)}
-          </View>
-        ))}
-      </ScrollView>
+      {stations.length > 1 ? <PageDots {...props} /> : <View style={styles.noDots} />}
+      {/* Any change but a swipe starts afresh: a swipe that still glides would undo a scroll. */}
+      <Pages key={[jumps, columnWidth, ...stations.map(({ id }) => id)].join()} {...props} />
     </>
   );
 }
