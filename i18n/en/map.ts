@@ -1,1 +1,1 @@
-export const map = { title: 'Map' } as const;
+export const map = { title: 'Map', zoomIn: 'Zoom in', zoomOut: 'Zoom out' } as const;

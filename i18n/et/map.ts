@@ -1,1 +1,1 @@
-export const map = { title: 'Kaart' };
+export const map = { title: 'Kaart', zoomIn: 'Suurenda', zoomOut: 'Vähenda' };

@@ -1,1 +1,1 @@
-export const map = { title: 'Карта' };
+export const map = { title: 'Карта', zoomIn: 'Увеличить', zoomOut: 'Уменьшить' };
