@@ -20,3 +20,7 @@ export function nearest<T extends Point>(from: Point, candidates: readonly T[]):
     distanceKm(from, next) < distanceKm(from, best) ? next : best,
   );
 }
+
+export function hasPosition<T extends Partial<Point>>(place: T): place is T & Point {
+  return place.lat !== undefined && place.lon !== undefined;
+}

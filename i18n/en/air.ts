@@ -1,1 +1,36 @@
-export const air = { title: 'Air' } as const;
+export const air = {
+  title: 'Air',
+  credit: 'Environmental Research Centre',
+  failed: "The Environmental Research Centre's air readings could not be loaded.",
+  stations: 'Air stations',
+  change: 'Air station: {{name}}. Change',
+  none: 'Pick an air station to see its readings.',
+  silent: 'This station has sent no readings today or yesterday.',
+  quality: 'Air quality',
+  graded: 'Air quality: {{grade}}, step {{position}} of {{total}}',
+  ungraded: 'There is no reading from the last three hours, so the air quality is not known.',
+  classes: {
+    very_good: 'Very good',
+    good: 'Good',
+    moderate: 'Moderate',
+    poor: 'Poor',
+    very_poor: 'Very poor',
+  },
+  advice: {
+    very_good: 'The air is clean: enjoy it outdoors, or open a window.',
+    good: 'A fine time to be outdoors.',
+    moderate: 'Fine for most people, but take it easy outdoors if your lungs are sensitive.',
+    poor: 'Cut down on hard exercise outdoors, above all with a heart or lung condition.',
+    very_poor: 'Stay indoors if you can, and keep the windows shut.',
+  },
+  pollutants: {
+    pm25: 'Fine particles',
+    pm10: 'Particles',
+    no2: 'Nitrogen dioxide',
+    o3: 'Ozone',
+  },
+  notMeasured: 'Not measured here',
+  unit: 'µg/m³',
+  spokenUnit_one: '{{amount}} microgram per cubic metre',
+  spokenUnit_other: '{{amount}} micrograms per cubic metre',
+} as const;
