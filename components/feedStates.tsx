@@ -42,6 +42,19 @@ export function FeedScroll({ feed, children, ...scroll }: Props & RailScrollProp
   );
 }
 
+/** All that stands under a title: the banner, and the scrolling part clear of it. */
+export function FeedPage({ feed, children }: Props & { children: ReactNode }): ReactNode {
+  return (
+    <>
+      <PinnedBanner feed={feed} />
+      <FeedScroll feed={feed}>
+        {feed.staleness && <View style={styles.underBanner} />}
+        {children}
+      </FeedScroll>
+    </>
+  );
+}
+
 /** In place of a feed that has nothing to show. */
 export function FeedFailure({ feed, message }: Props & { message: string }): ReactNode {
   const { t } = useLocale();
@@ -76,6 +89,7 @@ export function FeedFooter({ feed, credit }: Props & { credit: string }): ReactN
 }
 
 const styles = StyleSheet.create({
+  underBanner: { height: 8 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

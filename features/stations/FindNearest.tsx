@@ -9,11 +9,11 @@ import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
 import { changeSettings } from '@/storage/settings';
-import { findStation, type Station } from '@/weather/stations';
+import type { NearestIds } from '@/weather/nearestStations';
 
 import { locate, type LocateFailure } from './locate';
 
-export function FindNearest({ onFound }: { onFound: (station: Station) => void }): ReactNode {
+export function FindNearest({ onFound }: { onFound: (nearest: NearestIds) => void }): ReactNode {
   const { t } = useLocale();
   const [failure, setFailure] = useState<LocateFailure>();
   useAnnouncement(failure === 'unavailable' ? t('nearest.unavailable') : undefined);
@@ -34,7 +34,7 @@ export function FindNearest({ onFound }: { onFound: (station: Station) => void }
     const result = await locate();
     if (typeof result === 'string') return setFailure(result);
     changeSettings(result);
-    if (awaited.current) onFound(findStation(result.nearestWeatherId)!);
+    if (awaited.current) onFound(result);
   });
 
   return (

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, type Ref, useMemo, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 
 import { FeedScroll, PinnedBanner } from '@/components/feedStates';
@@ -9,16 +9,14 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
 import { formatMoment } from '@/i18n/dates';
 import { sortByName, stationName } from '@/i18n/names';
-import { isMain, type Station, STATIONS } from '@/weather/stations';
+import { findStation, isMain, type Station, STATIONS } from '@/weather/stations';
 
 import { FindNearest } from './FindNearest';
 import { searchStations } from './search';
 import { SearchField } from './SearchField';
 import { StationRow } from './StationRow';
 import { useTemperatures } from './useTemperatures';
-
-/** These are drawn at once, and the rest when there is time. */
-const FIRST_SCREENFUL = 12;
+import { useTopFirst } from './useTopFirst';
 
 interface Props {
   onPress: (station: Station) => void;
@@ -54,7 +52,7 @@ export function StationBrowser({
       : byName;
   }, [language, picking]);
   const matches = useMemo(() => searchStations(sorted, text), [sorted, text]);
-  const listed = useDeferredValue(matches, matches.slice(0, FIRST_SCREENFUL));
+  const listed = useTopFirst(matches);
   const measuredAt = feed.rows?.[0]?.measuredAt;
 
   return (
@@ -69,9 +67,9 @@ export function StationBrowser({
         <View collapsable={false}>
           <SearchField text={text} onChange={setText} />
           <FindNearest
-            onFound={(station) => {
+            onFound={({ nearestWeatherId }) => {
               setText('');
-              onNearest(station);
+              onNearest(findStation(nearestWeatherId)!);
             }}
           />
           {matches === sorted && (

@@ -6,7 +6,8 @@ import {
 } from 'expo-location';
 
 import { withDeadline } from '@/sources/deadline';
-import { type NearestIds, nearestStations } from '@/weather/nearestStations';
+import { stationsNear } from '@/storage/homeStations';
+import type { NearestIds } from '@/weather/nearestStations';
 
 const FIX_LIMIT_MS = 15_000;
 
@@ -23,7 +24,7 @@ export async function locate(): Promise<NearestIds | LocateFailure> {
 
     const late = new Error('no fix in time');
     const fix = await withDeadline(getCurrentPositionAsync(FIX_OPTIONS), FIX_LIMIT_MS, late);
-    return nearestStations({ lat: fix.coords.latitude, lon: fix.coords.longitude });
+    return stationsNear({ lat: fix.coords.latitude, lon: fix.coords.longitude });
   } catch {
     return 'unavailable';
   }

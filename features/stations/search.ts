@@ -1,39 +1,57 @@
 import { i18n } from '@/i18n';
+import { toCyrillic } from '@/i18n/cyrillic';
 import { LANGUAGES } from '@/i18n/languages';
-import { COUNTIES } from '@/weather/counties';
-import { isMain, type Station, STATIONS } from '@/weather/stations';
+import { COUNTIES, type County } from '@/weather/counties';
+import { isMain, type Station } from '@/weather/stations';
 import { fold } from '@/weather/text';
 
-const NAMES = new Map(
-  STATIONS.map((station) => [
-    station,
-    [station.name, station.nameRu, ...station.feedNames].map(fold),
-  ]),
-);
-
-const COUNTY_NAMES = new Map(
-  COUNTIES.map((county) => [
-    county,
-    LANGUAGES.map((lng) => fold(i18n.t(`counties.${county}`, { lng }))),
-  ]),
-);
-
 /**
- * Stations by name in either script: names that begin with the text first, and main stations before
- * gauges. If no name matches, the stations of a county that does.
+ * Places by any of their names, those that begin with the text first, and then the `preferred`. If
+ * no name matches, the places of a county that does.
  */
-export function searchStations(stations: readonly Station[], text: string): readonly Station[] {
+function search<Place extends { county?: County }>(
+  places: readonly Place[],
+  text: string,
+  namesOf: (place: Place) => string[],
+  preferred?: (place: Place) => boolean,
+): readonly Place[] {
   const wanted = fold(text);
-  if (wanted === '') return stations;
+  if (wanted === '') return places;
   const begins = (name: string): boolean => name.startsWith(wanted);
 
-  const named = stations.filter((station) =>
-    NAMES.get(station)?.some((name) => name.includes(wanted)),
-  );
-  if (named.length === 0)
-    return stations.filter(({ county }) => COUNTY_NAMES.get(county)?.some(begins));
+  const named = places.flatMap((place) => {
+    const names = namesOf(place).map(fold);
+    const rank = (names.some(begins) ? 0 : 2) + (preferred?.(place) ? 0 : 1);
+    return names.some((name) => name.includes(wanted)) ? { place, rank } : [];
+  });
+  if (named.length > 0) return named.sort((a, b) => a.rank - b.rank).map(({ place }) => place);
 
-  const rank = (station: Station): number =>
-    (NAMES.get(station)?.some(begins) ? 0 : 2) + (isMain(station) ? 0 : 1);
-  return named.sort((a, b) => rank(a) - rank(b));
+  const counties = COUNTIES.filter((county) =>
+    LANGUAGES.some((lng) => begins(fold(i18n.t(`counties.${county}`, { lng })))),
+  );
+  return places.filter(({ county }) => county && counties.includes(county));
+}
+
+/** Weather stations in either script, main stations before gauges. */
+export function searchStations(stations: readonly Station[], text: string): readonly Station[] {
+  return search(
+    stations,
+    text,
+    ({ name, nameRu, feedNames }) => [name, nameRu, ...feedNames],
+    isMain,
+  );
+}
+
+export interface NamedPlace {
+  /** In Estonian. The first is the one that is shown. */
+  names: [string, ...string[]];
+  county?: County;
+}
+
+/** Places that have only Estonian names, in either script. */
+export function searchPlaces<Place extends NamedPlace>(
+  places: readonly Place[],
+  text: string,
+): readonly Place[] {
+  return search(places, text, ({ names }) => [...names, ...names.map(toCyrillic)]);
 }

@@ -3,6 +3,7 @@ export const road = {
   credit: 'Transport Administration',
   failed: "The Transport Administration's road readings could not be loaded.",
   stations: 'Road stations',
+  all: 'All stations, with the road surface',
   change: 'Road station: {{name}}. Change',
   none: 'Pick a road station to see its readings.',
   gone: 'This road station is not sending readings.',

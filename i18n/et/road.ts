@@ -6,6 +6,7 @@ export const road: Translation<typeof english> = {
   credit: 'Transpordiamet',
   failed: 'Transpordiameti teeilmaandmeid ei õnnestunud laadida.',
   stations: 'Teeilmajaamad',
+  all: 'Kõik jaamad ja teepinna näidud',
   change: 'Teeilmajaam: {{name}}. Vaheta',
   none: 'Teeolude nägemiseks vali teeilmajaam.',
   gone: 'See teeilmajaam ei saada andmeid.',

@@ -1,0 +1,1 @@
+export { AirStationsScreen as default } from '@/features/air/AirStationsScreen';

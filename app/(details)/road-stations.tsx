@@ -1,0 +1,1 @@
+export { RoadStationsScreen as default } from '@/features/road/RoadStationsScreen';

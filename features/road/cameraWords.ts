@@ -1,0 +1,25 @@
+import type { Locale } from '@/i18n';
+import { formatTime } from '@/i18n/dates';
+import { placeName } from '@/i18n/names';
+import { formatQuantity } from '@/i18n/numbers';
+import type { RoadCamera } from '@/weather/roadCameras';
+import { round } from '@/weather/units';
+
+/** "Saue, 3 km", or the name alone for a camera at the station. */
+export function cameraPlace(locale: Locale, { place, distanceKm = 0 }: RoadCamera): string {
+  const name = placeName(locale, place);
+  const amount = round(distanceKm);
+  return amount > 0 ? `${name}, ${formatQuantity(locale, { amount, unit: 'km' })}` : name;
+}
+
+/** "Taken 14:25" */
+export function cameraTime(locale: Locale, { takenAt }: RoadCamera, now: number): string {
+  return takenAt
+    ? locale.t('road.cameras.taken', { time: formatTime(locale, takenAt, now) })
+    : locale.t('road.cameras.undated');
+}
+
+export function describeCamera(locale: Locale, camera: RoadCamera, now: number): string {
+  const named = locale.t('road.cameras.named', { place: cameraPlace(locale, camera) });
+  return `${named}. ${cameraTime(locale, camera, now)}`;
+}
