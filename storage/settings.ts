@@ -40,6 +40,19 @@ const SettingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
+export const ALERT_KINDS = ['warning', 'morning', 'frost', 'road', 'air'] as const;
+
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** The setting that turns each kind on. It is also the key of the kind's name. */
+export const ALERT_SETTINGS = {
+  warning: 'warningPushOn',
+  morning: 'morningOn',
+  frost: 'frostOn',
+  road: 'roadOn',
+  air: 'airOn',
+} as const satisfies Record<AlertKind, keyof Settings>;
+
 export const settings = storedValue<Settings>('selge.settings', (data) =>
   v.parse(SettingsSchema, data && typeof data === 'object' ? data : {}),
 );

@@ -1,23 +1,17 @@
 import { Fragment, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
+import { watchesAnyArea } from '@/background/rules/warning';
 import { TextButton } from '@/components/buttons';
 import { PermissionHelp } from '@/components/PermissionHelp';
 import { Text } from '@/components/Text';
 import { Toggle, TOGGLE_INDENT } from '@/components/Toggle';
 import { useLocale } from '@/hooks/useLocale';
-import { changeSettings, settings } from '@/storage/settings';
+import { ALERT_KINDS, ALERT_SETTINGS, changeSettings, settings } from '@/storage/settings';
 
 import { TimePicker } from './TimePicker';
 import { useNotificationPermission } from './useNotificationPermission';
-
-const ALERTS = [
-  { kind: 'warning', setting: 'warningPushOn' },
-  { kind: 'morning', setting: 'morningOn' },
-  { kind: 'frost', setting: 'frostOn' },
-  { kind: 'road', setting: 'roadOn' },
-  { kind: 'air', setting: 'airOn' },
-] as const;
 
 function MorningTime({ clock }: { clock: string }): ReactNode {
   const { t } = useLocale();
@@ -49,24 +43,28 @@ export function NotificationToggles(): ReactNode {
 
   return (
     <>
-      <Text size="label" style={{ marginVertical: 6 }}>
-        {t('notifications.notSentYet')}
-      </Text>
-      {ALERTS.map(({ kind, setting }) => (
+      {ALERT_KINDS.map((kind) => (
         <Fragment key={kind}>
           <Toggle
-            label={t(`notifications.${setting}`)}
-            on={chosen[setting]}
+            label={t(`notifications.${ALERT_SETTINGS[kind]}`)}
+            on={chosen[ALERT_SETTINGS[kind]]}
             onChange={(on) => {
-              changeSettings({ [setting]: on });
-              if (on) ask({ id: kind, name: t(`notifications.${setting}`) });
+              changeSettings({ [ALERT_SETTINGS[kind]]: on });
+              if (on) void ask(kind);
             }}
           />
+          {kind === 'warning' && chosen.warningPushOn && !watchesAnyArea(chosen) && (
+            <Text size="label" indent={TOGGLE_INDENT} style={{ marginLeft: TOGGLE_INDENT }}>
+              {t('notifications.noAreas')}
+            </Text>
+          )}
           {kind === 'morning' && chosen.morningOn && <MorningTime clock={chosen.morningTime} />}
         </Fragment>
       ))}
-      {blocked && ALERTS.some(({ setting }) => chosen[setting]) && (
-        <PermissionHelp message={t('notifications.blocked')} />
+      {blocked.some((kind) => chosen[ALERT_SETTINGS[kind]]) && (
+        <PermissionHelp
+          message={t(`notifications.${Platform.OS === 'web' ? 'phoneOnly' : 'blocked'}`)}
+        />
       )}
     </>
   );

@@ -64,11 +64,17 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel>{t('notifications.title')}</SectionLabel>
       <NotificationToggles />
       <TextButton
+        label={t('workLog.title')}
+        size="value"
+        after="forward"
+        onPress={() => router.navigate('/settings/work-log')}
+        style={{ marginTop: 20 }}
+      />
+      <TextButton
         label={t('about.title')}
         size="value"
         after="forward"
         onPress={() => router.navigate('/settings/about')}
-        style={{ marginTop: 20 }}
       />
     </Page>
   );

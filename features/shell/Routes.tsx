@@ -9,8 +9,16 @@ import { observationsQuery } from '@/storage/feeds/observations';
 
 import { preloadStations } from '../stations/StationsScreen';
 import { UnsavedBanner } from './UnsavedBanner';
+import { useBackgroundWork } from './useBackgroundWork';
 
-const AFTER_ONBOARDING = ['(tabs)', 'stations', 'station/[id]', 'settings', '+not-found'];
+const AFTER_ONBOARDING = [
+  '(tabs)',
+  '(details)',
+  'stations',
+  'station/[id]',
+  'settings',
+  '+not-found',
+];
 
 /** A stack with no header and no page transition. */
 export function PlainStack({ children }: { children?: ReactNode }): ReactNode {
@@ -29,6 +37,7 @@ export function Routes(): ReactNode {
   useQuery({ ...observationsQuery, notifyOnChangeProps: [] });
   useQuery({ ...forecastQuery, notifyOnChangeProps: [] });
   useEffect(() => preloadStations(), []);
+  useBackgroundWork(onboarded);
 
   return (
     <>

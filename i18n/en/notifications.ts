@@ -9,6 +9,6 @@ export const notifications = {
   hour: 'Hour',
   minute: 'Minute',
   blocked: 'Notifications from Selge are blocked in the system settings.',
-  notSentYet:
-    'This version saves your choices, but does not show warnings or send notifications yet.',
+  noAreas: 'Pick a home county to get these.',
+  phoneOnly: 'Notifications arrive only in the phone app.',
 } as const;

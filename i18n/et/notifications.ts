@@ -9,6 +9,6 @@ export const notifications = {
   hour: 'Tund',
   minute: 'Minut',
   blocked: 'Selge teavitused on süsteemi seadetes keelatud.',
-  notSentYet:
-    'See versioon salvestab sinu valikud, kuid ei näita veel hoiatusi ega saada teavitusi.',
+  noAreas: 'Nende saamiseks vali kodumaakond.',
+  phoneOnly: 'Teavitused saabuvad ainult telefonirakenduses.',
 };

@@ -1,0 +1,1 @@
+export { WorkLogScreen as default } from '@/features/workLog/WorkLogScreen';

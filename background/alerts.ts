@@ -1,0 +1,50 @@
+import type { AlertNote } from '@/storage/workLog';
+
+import type { Notifier } from './notifier';
+import { enabledRules } from './rules';
+import type { Situation } from './rules/rule';
+
+export interface AlertMeans {
+  clock: () => number;
+  /** What is stored, as the rules need it. */
+  read: () => Omit<Situation, 'now' | 'sent'>;
+  openNotifier: () => Promise<Notifier>;
+}
+
+export type Pass = 'sendAndBook' | 'bookOnly';
+
+async function pass({ clock, read, openNotifier }: AlertMeans, mode: Pass): Promise<AlertNote[]> {
+  const notifier = await openNotifier();
+  const situation = { ...read(), now: clock(), sent: notifier.sent() };
+  const rules = enabledRules(situation.settings);
+  const due = rules.flatMap((rule) => rule.due(situation));
+  const fallbacks = rules.flatMap((rule) => rule.fallbacks?.(situation) ?? []);
+  const notes: AlertNote[] = [];
+
+  for (const { kind, key, title, body, level } of mode === 'sendAndBook' ? due : []) {
+    if (notifier.hasSent(kind, key)) continue;
+    notes.push({ kind, outcome: await notifier.schedule(kind, key, title, body, level) });
+  }
+  // What is due but has not gone out keeps its booking.
+  await notifier.cancelAllBut([...due, ...fallbacks]);
+  for (const booking of fallbacks) {
+    const { kind, key, at } = booking;
+    if (notifier.hasSent(kind, key)) continue;
+    const outcome = await notifier.book(booking);
+    const bookedFor = outcome === 'booked' ? new Date(at).toISOString() : undefined;
+    notes.push({ kind, outcome, bookedFor });
+  }
+  return notes;
+}
+
+let lastPass: Promise<unknown> = Promise.resolve();
+
+/**
+ * Applies the rules to what is stored. Passes take turns: the task, the widgets and the screens
+ * share one JavaScript runtime, so this queue is all the locking that they need.
+ */
+export function applyRules(means: AlertMeans, mode: Pass): Promise<AlertNote[]> {
+  const turn = lastPass.then(() => pass(means, mode));
+  lastPass = turn.catch(() => undefined);
+  return turn;
+}
