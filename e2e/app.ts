@@ -8,7 +8,7 @@ export { expect };
 
 export const THURSDAY = '2027-01-07T14:32:00+02:00';
 
-/** The release web build in a page, with the stand-in answering at the providers' URLs. */
+/** A web build in a page, with the stand-in answering at the providers' URLs and under /feeds/. */
 class App {
   scenario = {};
   /** Replies to give in place of the stand-in's, by source. */
@@ -16,6 +16,8 @@ class App {
   requests = [];
   logs = [];
   offline = false;
+  /** Leaves /feeds/ to the loopback server, which has its own clock and scenario. */
+  usesServer = false;
 
   constructor(page, address) {
     Object.assign(this, { page, address });
@@ -28,18 +30,25 @@ class App {
     await this.page.clock.install({ time: this.now });
     this.page.on('console', (message) => this.logs.push(message.text()));
     await this.page.route(
-      (url) => url.origin !== this.address,
+      (url) =>
+        url.origin !== this.address || (!this.usesServer && url.pathname.startsWith('/feeds/')),
       (route) => this.#answer(route),
     );
     await this.go(path);
   }
 
   async #answer(route) {
-    const url = route.request().url();
+    const request = route.request();
+    const url = request.url().replace(`${this.address}/feeds/`, 'https://');
     this.requests.push(url);
     const feed = feedAt(url);
     if (!feed || this.offline) return route.abort();
-    return answerWithSample(route, this.now, this.scenario, this.bodies[feed]);
+    const asProvider = {
+      request: () => ({ url: () => url, headers: () => request.headers() }),
+      abort: () => route.abort(),
+      fulfill: (reply) => route.fulfill(reply),
+    };
+    return answerWithSample(asProvider, this.now, this.scenario, this.bodies[feed]);
   }
 
   /** How many requests went to these feeds. */

@@ -6,6 +6,7 @@ test('the demo says that its data is a sample, and follows the scenario form', a
   app,
   page,
 }) => {
+  app.usesServer = true;
   await app.open('/scenario', { now: new Date().toISOString() });
   await page.getByLabel('uvIndex').fill('2');
   await app.press('Apply');
