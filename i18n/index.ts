@@ -14,7 +14,16 @@ export const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: en }, et: { translation: et }, ru: { translation: ru } },
+  // Getters, so that a start evaluates no catalogue that it does not show.
+  resources: {
+    en: { translation: en },
+    get et() {
+      return { translation: et };
+    },
+    get ru() {
+      return { translation: ru };
+    },
+  },
   initAsync: false,
   // The results are drawn as text and never read as markup.
   interpolation: { escapeValue: false },

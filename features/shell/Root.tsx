@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { RailScroll } from '@/components/RailScroll';
 import { Remedy } from '@/components/Remedy';
 import { ThemeProvider } from '@/components/theme';
-import { useLocale } from '@/hooks/useLocale';
+import { LocaleProvider, useLocale } from '@/hooks/useLocale';
 import { queryClient } from '@/storage/queryClient';
 
 import { watchDevice } from './deviceEvents';
@@ -42,7 +42,9 @@ export function Root(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider>
-        <Frame>{stage === 'ready' ? <Routes /> : <Unreadable />}</Frame>
+        <LocaleProvider>
+          <Frame>{stage === 'ready' ? <Routes /> : <Unreadable />}</Frame>
+        </LocaleProvider>
       </ThemeProvider>
     </QueryClientProvider>
   );
