@@ -21,6 +21,7 @@ export const screens = {
     unreadable: 'Your settings and favourites could not be read. They have not been changed.',
     unsaved: 'Your change could not be saved. The device may be out of space.',
     notLoaded: 'This page could not be loaded.',
+    notShown: 'Something went wrong on this page. The rest of Selge still works.',
     notFound: 'There is no such page.',
     toWeather: 'Go to the weather',
   },

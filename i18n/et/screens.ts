@@ -24,6 +24,7 @@ export const screens: Translation<typeof english> = {
     unreadable: 'Seadeid ja lemmikuid ei õnnestunud lugeda. Neid ei ole muudetud.',
     unsaved: 'Muudatust ei õnnestunud salvestada. Seadmes võib ruum otsas olla.',
     notLoaded: 'Seda lehte ei õnnestunud laadida.',
+    notShown: 'Sellel lehel läks midagi valesti. Ülejäänud rakendus töötab edasi.',
     notFound: 'Sellist lehte ei ole.',
     toWeather: 'Vaata ilma',
   },
