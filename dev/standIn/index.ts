@@ -1,3 +1,5 @@
+import { SIZE_LIMIT } from '@/sources/http';
+
 import { STAND_INS } from './feeds';
 import type { Fault, Scenario } from './scenario';
 import type { Reply } from './standIn';
@@ -10,14 +12,20 @@ const ERROR_PAGE = {
   body: '<!DOCTYPE html>\n<html><head><title>Error</title></head><body><h1>Try again later</h1></body></html>',
 };
 
+/** A key in JSON, or an element in XML. */
+const FIELD_NAME = /\w+(?=":)|(?<=<\/?)\w+/g;
+
 const SPOILERS: Record<Fault, (good: Reply) => Reply | undefined> = {
   outage: () => undefined,
   slow: (good) => ({ ...good, delayMs: SLOW_MS }),
+  404: () => ({ status: 404, ...ERROR_PAGE }),
   429: () => ({ status: 429, ...ERROR_PAGE }),
   500: () => ({ status: 500, ...ERROR_PAGE }),
   html: () => ({ status: 200, ...ERROR_PAGE }),
   empty: (good) => ({ ...good, status: 200, body: '' }),
   truncated: (good) => ({ ...good, status: 200, body: good.body.slice(0, good.body.length / 2) }),
+  shape: (good) => ({ ...good, status: 200, body: good.body.replace(FIELD_NAME, '$&_v2') }),
+  oversized: (good) => ({ ...good, status: 200, body: good.body.padEnd(SIZE_LIMIT + 1) }),
 };
 
 /** The name of the feed that has this address, if Selge reads one there. */

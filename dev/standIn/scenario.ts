@@ -2,7 +2,18 @@ import * as v from 'valibot';
 
 import { STAND_INS, WEATHER_FIELDS } from './feeds';
 
-export const FAULTS = ['outage', 'slow', '429', '500', 'html', 'empty', 'truncated'] as const;
+export const FAULTS = [
+  'outage',
+  'slow',
+  '404',
+  '429',
+  '500',
+  'html',
+  'empty',
+  'truncated',
+  'shape',
+  'oversized',
+] as const;
 
 export type Fault = (typeof FAULTS)[number];
 
