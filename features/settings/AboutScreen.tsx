@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
@@ -10,13 +11,24 @@ import { Wordmark } from '@/components/Wordmark';
 import { useLocale } from '@/hooks/useLocale';
 import { MISSING } from '@/i18n/numbers';
 
-const SECTIONS = [
-  { name: 'privacy' },
-  { name: 'weather', site: 'www.ilmateenistus.ee' },
-  { name: 'roads', site: 'tarktee.ee' },
-  { name: 'air', site: 'ohuseire.ee' },
-  { name: 'borders' },
-  { name: 'design' },
+const LINKS = {
+  'ilmateenistus.ee': 'https://www.ilmateenistus.ee/',
+  'met.no': 'https://www.met.no/en',
+  'tarktee.ee': 'https://tarktee.ee/',
+  'ohuseire.ee': 'https://ohuseire.ee/',
+  'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/',
+  'SIL OFL 1.1': 'https://openfontlicense.org/',
+  'Apache 2.0': 'https://www.apache.org/licenses/LICENSE-2.0',
+};
+
+const CREDITS = [
+  { name: 'weather', links: ['ilmateenistus.ee'] },
+  { name: 'hourly', links: ['met.no', 'CC BY 4.0'] },
+  { name: 'norms', links: [] },
+  { name: 'roads', links: ['tarktee.ee'] },
+  { name: 'air', links: ['ohuseire.ee'] },
+  { name: 'borders', links: [] },
+  { name: 'design', links: ['SIL OFL 1.1', 'Apache 2.0'] },
 ] as const;
 
 export function AboutScreen(): ReactNode {
@@ -27,19 +39,27 @@ export function AboutScreen(): ReactNode {
       <Text size="label" tone="muted">
         {t('about.version', { version: Constants.expoConfig?.version ?? MISSING })}
       </Text>
-      <Text style={{ marginTop: 20 }}>{t('about.notice')}</Text>
-      {SECTIONS.map((section) => (
-        <Fragment key={section.name}>
-          <SectionLabel>{t(`about.${section.name}`)}</SectionLabel>
-          <Text>{t(`about.${section.name}Text`)}</Text>
-          {'site' in section && (
+      <Text style={{ marginVertical: 20 }}>{t('about.notice')}</Text>
+      <TextButton
+        role="link"
+        label={t('about.privacy.title')}
+        size="value"
+        after="forward"
+        onPress={() => router.push('/settings/privacy')}
+      />
+      {CREDITS.map(({ name, links }) => (
+        <Fragment key={name}>
+          <SectionLabel>{t(`about.${name}`)}</SectionLabel>
+          <Text>{t(`about.${name}Text`)}</Text>
+          {links.map((link) => (
             <TextButton
+              key={link}
               role="link"
-              label={section.site.replace('www.', '')}
+              label={link}
               after="external"
-              onPress={() => void Linking.openURL(`https://${section.site}/`)}
+              onPress={() => void Linking.openURL(LINKS[link])}
             />
-          )}
+          ))}
         </Fragment>
       ))}
     </Page>
