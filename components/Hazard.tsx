@@ -3,6 +3,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { HAZARD_COLOURS } from './theme';
 
+const BAR_WIDTH = 6;
+
+/** What the bar and its gap take from the line: the `indent` of the text beside it. */
+export const HAZARD_INDENT = 20;
+
 interface Props extends ViewProps {
   level: keyof typeof HAZARD_COLOURS;
 }
@@ -12,4 +17,6 @@ export function Hazard({ level, style, ...view }: Props): ReactNode {
   return <View {...view} style={[styles.bar, { borderColor: HAZARD_COLOURS[level] }, style]} />;
 }
 
-const styles = StyleSheet.create({ bar: { borderLeftWidth: 6, paddingLeft: 14 } });
+const styles = StyleSheet.create({
+  bar: { borderLeftWidth: BAR_WIDTH, paddingLeft: HAZARD_INDENT - BAR_WIDTH },
+});

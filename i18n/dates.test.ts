@@ -1,6 +1,13 @@
 import { plain, reader } from '@/test/wording';
 
-import { formatAge, formatDate, formatDayName, formatDuration, formatMoment } from './dates';
+import {
+  formatAge,
+  formatDate,
+  formatDayName,
+  formatDuration,
+  formatMoment,
+  formatTime,
+} from './dates';
 
 const now = Date.parse('2027-01-07T00:20+02:00');
 const ago = (minutes) => new Date(now - minutes * 60_000).toISOString();
@@ -31,6 +38,13 @@ test('a time that is not today in Tallinn carries its day', () => {
   expect(plain(formatMoment(english, 'measured', ago(30), now))).toBe(
     'Measured Wed 6 Jan, about 23:50',
   );
+});
+
+test('an exact time has no "about", and carries its day when that is not today', () => {
+  expect(formatMoment(english, 'measuredExactly', ago(20), now)).toBe('Measured 00:00');
+  expect(formatTime(english, ago(20), now)).toBe('00:00');
+  expect(plain(formatTime(english, ago(30), now))).toBe('Wed 6 Jan, 23:50');
+  expect(plain(formatTime(reader('ru'), ago(30), now))).toBe('ср, 6 янв., 23:50');
 });
 
 test('days are named by the Tallinn date', () => {

@@ -6,6 +6,7 @@ import {
   type Warning,
   WARNING_TYPES,
   type WarningLevel,
+  type WarningScope,
   type WarningWindow,
   WATERS,
 } from '@/weather/warning';
@@ -13,6 +14,8 @@ import {
 import type { Locale } from '.';
 import { formatDate } from './dates';
 import type { Language } from './languages';
+
+const MOST_NAMED = 3;
 
 /** The agency's own words, which may not be in the reader's language. */
 export interface ProviderText {
@@ -41,6 +44,15 @@ export function warningAreas({ t }: Locale, areas: readonly Area[]): string {
   if (!COUNTIES.every((county) => areas.includes(county))) return areas.map(nameOf).join(', ');
   const waters = WATERS.filter((water) => areas.includes(water));
   return [t('warnings.allCounties'), ...waters.map(nameOf)].join(', ');
+}
+
+/** "Harju, Pärnu, sea", or "5 counties" where the names would fill the line. */
+export function warningScope({ t }: Locale, { counties, seaWarnings }: WarningScope): string {
+  const land =
+    counties.length > MOST_NAMED
+      ? [t('warnings.counties', { count: counties.length })]
+      : counties.map((county) => t(`counties.${county}`));
+  return capitalised((seaWarnings ? [...land, t('warnings.sea')] : land).join(', '));
 }
 
 /** The text in the reader's language, or else the Estonian original, or else the English. */
@@ -79,10 +91,12 @@ function phrase(
 function span(locale: Locale, window: WarningWindow, today?: string): string {
   const [start, end] = [inTallinn(window.validFrom), endOf(window)];
   const at = (time: TallinnTime): string => phrase(locale, 'at', time, today);
-  const text =
-    start.date === end.date
-      ? at({ date: start.date, clock: `${start.clock}–${end.clock}` })
-      : `${at(start)}\u00a0– ${at(end)}`;
+  return start.date === end.date
+    ? at({ date: start.date, clock: `${start.clock}–${end.clock}` })
+    : `${at(start)}\u00a0– ${at(end)}`;
+}
+
+function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -90,12 +104,20 @@ function span(locale: Locale, window: WarningWindow, today?: string): string {
 export function warningWindow(locale: Locale, window: WarningWindow, now: number): string {
   const today = inTallinn(now).date;
   const end = endOf(window);
-  return isInForce(window, now) && inTallinn(window.validFrom).date !== end.date
-    ? phrase(locale, 'until', end, today)
-    : span(locale, window, today);
+  const endOnly = isInForce(window, now) && inTallinn(window.validFrom).date !== end.date;
+  return capitalised(endOnly ? phrase(locale, 'until', end, today) : span(locale, window, today));
 }
 
 /** For a widget or notification, true on any day: "Thu 7 Jan, 21:00 – Fri 8 Jan, 06:00". */
 export function datedWarningWindow(locale: Locale, window: WarningWindow): string {
-  return span(locale, window);
+  return capitalised(span(locale, window));
+}
+
+/** For a screen: "Wind, until 21:00", or "Fog, tomorrow 03:00–12:00" before it begins. */
+export function warningHeadline(locale: Locale, warning: Warning, now: number): string {
+  const today = inTallinn(now).date;
+  const time = isInForce(warning, now)
+    ? phrase(locale, 'until', endOf(warning), today)
+    : span(locale, warning, today);
+  return `${warningType(locale, warning)}, ${time}`;
 }

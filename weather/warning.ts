@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import { COUNTIES, type County } from './counties';
@@ -33,6 +34,8 @@ export const WARNING_TYPES = [
 export type Area = (typeof AREAS)[number];
 export type WarningLevel = (typeof WARNING_LEVELS)[number];
 export type WarningType = (typeof WARNING_TYPES)[number];
+
+const SOON_MS = 12 * millisecondsInHour;
 
 const maybeText = v.optional(v.string());
 
@@ -124,6 +127,31 @@ export function currentWarnings(
     active: merged.filter((warning) => isInForce(warning, now)),
     upcoming: merged.filter((warning) => !isInForce(warning, now)),
   };
+}
+
+/**
+ * A county's warnings that are in force or begin within 12 hours, the highest level first.
+ * Adjoining stretches of one level are joined, so that a change of text does not read as the end.
+ */
+export function pressingWarnings(
+  warnings: readonly Warning[],
+  county: County,
+  now: number,
+): Warning[] {
+  const joined: Warning[] = [];
+  const latest = new Map<string, Warning>();
+  for (const warning of warningsFor(warnings, { counties: [county], seaWarnings: false }, now)) {
+    const start = Date.parse(warning.validFrom);
+    const earlier = latest.get(warning.id);
+    if (earlier?.level === warning.level && start <= Date.parse(earlier.validTo)) {
+      if (warning.validTo > earlier.validTo) earlier.validTo = warning.validTo;
+    } else if (start <= now + SOON_MS) {
+      const stretch = { ...warning };
+      joined.push(stretch);
+      latest.set(warning.id, stretch);
+    }
+  }
+  return joined;
 }
 
 /** Carries the app's own fields over to a new reply, by id. */

@@ -1,8 +1,19 @@
 export const warnings = {
   title: 'Warnings',
   none: 'No active warnings for your counties.',
+  unchecked: "The Environment Agency's warnings could not be checked.",
+  noCounties: 'Choose your home counties to see their warnings.',
+  chooseCounties: 'Choose counties',
+  counties_one: '{{count}}\u00a0county',
+  counties_other: '{{count}}\u00a0counties',
+  sea: 'sea',
+  tab_one: 'Warnings, {{count}} active',
+  tab_other: 'Warnings, {{count}} active',
+  spokenLine: 'Warning: {{words}}',
+  more_one: '{{count}}\u00a0more warning',
+  more_other: '{{count}}\u00a0more warnings',
   upcoming: 'Upcoming',
-  advance: 'Advance notice',
+  advance: 'Advance notice, may change',
   inLanguage: {
     en: 'In English',
     et: 'In Estonian',
@@ -19,9 +30,9 @@ export const warnings = {
     dated: '{{date}}, {{clock}}',
   },
   until: {
-    today: 'Until {{clock}} today',
-    tomorrow: 'Until tomorrow {{clock}}',
-    dated: 'Until {{date}}, {{clock}}',
+    today: 'until {{clock}}',
+    tomorrow: 'until tomorrow {{clock}}',
+    dated: 'until {{date}}, {{clock}}',
   },
   anyType: 'Weather warning',
   types: {

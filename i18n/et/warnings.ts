@@ -4,8 +4,19 @@ import type { warnings as english } from '../en/warnings';
 export const warnings: Translation<typeof english> = {
   title: 'Hoiatused',
   none: 'Sinu maakondades kehtivaid hoiatusi ei ole.',
+  unchecked: 'Keskkonnaagentuuri hoiatusi ei õnnestunud kontrollida.',
+  noCounties: 'Hoiatuste nägemiseks vali oma kodumaakonnad.',
+  chooseCounties: 'Vali maakonnad',
+  counties_one: '{{count}}\u00a0maakond',
+  counties_other: '{{count}}\u00a0maakonda',
+  sea: 'meri',
+  tab_one: 'Hoiatused, {{count}} kehtiv',
+  tab_other: 'Hoiatused, {{count}} kehtivat',
+  spokenLine: 'Hoiatus: {{words}}',
+  more_one: 'veel\u00a0{{count}} hoiatus',
+  more_other: 'veel\u00a0{{count}} hoiatust',
   upcoming: 'Tulekul',
-  advance: 'Eelhoiatus',
+  advance: 'Eelhoiatus, võib muutuda',
   inLanguage: {
     en: 'Inglise keeles',
     et: 'Eesti keeles',
@@ -22,9 +33,9 @@ export const warnings: Translation<typeof english> = {
     dated: '{{date}}, {{clock}}',
   },
   until: {
-    today: 'Täna kuni {{clock}}',
-    tomorrow: 'Lõpeb homme {{clock}}',
-    dated: 'Lõpeb {{date}}, {{clock}}',
+    today: 'kuni {{clock}}',
+    tomorrow: 'lõpeb homme {{clock}}',
+    dated: 'lõpeb {{date}}, {{clock}}',
   },
   anyType: 'Ilmahoiatus',
   types: {

@@ -38,11 +38,13 @@ function dataIn(reply: string): string {
   return objectAt(text, found.index + found[0].length - 1);
 }
 
-// A warning in another shape counts as one unreadable row.
-const EntrySchema = v.fallback(v.object({ ROWS: v.array(v.unknown()) }), { ROWS: [null] });
+// A warning or a day in another shape counts as one unreadable row.
+const UNREADABLE = [null];
 
-// The site writes an empty object as [].
+const EntrySchema = v.fallback(v.object({ ROWS: v.array(v.unknown()) }), { ROWS: UNREADABLE });
+
 const DaySchema = v.union([
+  // The site writes an empty object as [].
   v.strictTuple([]),
   v.pipe(
     v.object({ DATA: v.record(v.string(), EntrySchema) }),
@@ -50,10 +52,12 @@ const DaySchema = v.union([
   ),
 ]);
 
+const DaysSchema = v.record(v.string(), v.fallback(DaySchema, UNREADABLE));
+
 /** Takes the agency's page, or the bare value of its `warningsData`. Nothing is evaluated. */
 export function readWarningsPage(reply: string): WarningsPage {
-  const days = parseJson(v.record(v.string(), DaySchema), dataIn(reply), 'warnings by date');
+  const days = parseJson(DaysSchema, dataIn(reply), 'warnings by date');
   const dates = Object.keys(days).filter(isCalendarDate);
   if (dates.length === 0) throw new FeedError('malformed', 'the reply covers no date');
-  return { dates, rows: Object.values(days).flat() };
+  return { dates, rows: dates.flatMap((date) => days[date]) };
 }

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { type Feed, useFeed, WATCH_ONLY } from '@/hooks/useFeed';
+import { useMinute } from '@/hooks/useMinute';
+import { useSetting } from '@/hooks/useSetting';
+import { warningsQuery } from '@/storage/feeds/warnings';
+import {
+  currentWarnings,
+  type MergedWarning,
+  type Warning,
+  type WarningScope,
+} from '@/weather/warning';
+
+export interface WarningsFeed extends Feed<Warning> {
+  /** When the last good reply came. */
+  checkedAt: string | undefined;
+  /** Only when `certain` does the lack of a warning mean that there is none. */
+  knowledge: 'certain' | 'awaited' | 'unknown';
+}
+
+export function useWarnings(): WarningsFeed {
+  const query = useQuery({
+    ...warningsQuery,
+    ...WATCH_ONLY,
+    // Leaves `isStale` to mark a stored reply, which may have lost a damaged row.
+    staleTime: Infinity,
+    // A station's page that a link opens has no tabs behind it to refresh that reply.
+    refetchOnMount: ({ state }) => state.status === 'success',
+  });
+  const { data, dataUpdatedAt, isStale, isFetching, isError } = query;
+  const checkedAt = data && new Date(dataUpdatedAt).toISOString();
+  const feed = useFeed(query, () => checkedAt);
+
+  if (!isStale && !feed.staleness) return { ...feed, checkedAt, knowledge: 'certain' };
+  return { ...feed, checkedAt, knowledge: isFetching && !isError ? 'awaited' : 'unknown' };
+}
+
+export function useHomeScope(): WarningScope {
+  return { counties: useSetting('counties'), seaWarnings: useSetting('seaWarnings') };
+}
+
+/** Those in force at home, the highest level first. */
+export function useActiveWarnings(): MergedWarning[] {
+  return currentWarnings(useWarnings().rows ?? [], useHomeScope(), useMinute()).active;
+}
