@@ -63,5 +63,11 @@ export function currentClass(reading: AirReading, now: number): AirClass | undef
   return isFresh(reading.measuredAt, now) ? reading.indexClass : undefined;
 }
 
+/** Whether a pollutant had a say in the reading's class. */
+export function isCounted({ times, measuredAt }: AirReading, pollutant: Pollutant): boolean {
+  const time = times[pollutant];
+  return time !== undefined && isFresh(time, Date.parse(measuredAt));
+}
+
 /** The hazard level of a class that calls for care. */
 export const AIR_HAZARDS: Partial<Record<AirClass, 2 | 3>> = { poor: 2, very_poor: 3 };

@@ -13,7 +13,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
 import { airStationName } from '@/i18n/names';
 import { airQuery } from '@/storage/feeds/air';
-import { type AirReading, currentClass, POLLUTANTS } from '@/weather/air';
+import { type AirReading, currentClass, isCounted, POLLUTANTS } from '@/weather/air';
 import { type AirStation, findAirStation } from '@/weather/airStations';
 
 import { PairGrid } from '../now/PairGrid';
@@ -23,18 +23,26 @@ import { StationTitle } from '../stations/StationTitle';
 import { listPollutants, pollutantPairs } from './pollutants';
 import { Quality } from './Quality';
 
+const PUBLISHER = 'EKUK, ohuseire.ee';
+
 function Readings({ station, reading }: { station: AirStation; reading?: AirReading }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const now = useMinute();
   const grade = reading && currentClass(reading, now);
   const unmeasured = POLLUTANTS.filter((pollutant) => !station.pollutants.includes(pollutant));
+  const uncounted = grade ? station.pollutants.filter((each) => !isCounted(reading, each)) : [];
 
   return (
     <>
       <MeasuredAt instant={reading?.measuredAt} otherwise={t('common.loading')} />
       <Quality grade={grade} />
       {reading && <Text centred>{t(grade ? `air.advice.${grade}` : 'air.ungraded')}</Text>}
+      {uncounted.length > 0 && (
+        <Text size="label" tone="muted" centred style={{ marginTop: 8 }}>
+          {t('air.partial', { pollutants: listPollutants(uncounted) })}
+        </Text>
+      )}
       <PairGrid pairs={pollutantPairs(locale, reading, now)} />
       {unmeasured.length > 0 && (
         <Text size="label" tone="muted" style={{ marginTop: 14 }}>
@@ -67,7 +75,7 @@ function AirAt({ station }: { station: AirStation }): ReactNode {
         ) : (
           <Readings station={station} reading={feed.rows?.[0]} />
         )}
-        {!feed.failed && <FeedFooter feed={feed} credit={t('air.credit')} />}
+        {!feed.failed && <FeedFooter feed={feed} credit={PUBLISHER} />}
       </FeedPage>
     </>
   );

@@ -2,6 +2,7 @@ import type { Locale } from '@/i18n';
 import { formatMoment, formatTime } from '@/i18n/dates';
 import { formatAmount, MISSING, unbroken } from '@/i18n/numbers';
 import { type AirReading, type Pollutant, POLLUTANTS } from '@/weather/air';
+import { inTallinn } from '@/weather/time';
 import { round } from '@/weather/units';
 
 import type { Pair } from '../now/pairs';
@@ -29,9 +30,10 @@ export function pollutantPairs(
 
     const count = round(value, value < 10 ? 1 : 0);
     const amount = formatAmount(locale, count);
+    const today = inTallinn(time).date === inTallinn(now).date;
     const measured = formatMoment(locale, 'measuredExactly', time, now);
     return {
-      label: `${symbol} · ${formatTime(locale, time, now)}`,
+      label: symbol + (today ? ' · ' : '\n') + formatTime(locale, time, now),
       value: amount,
       unit: unbroken(` ${t('air.unit')}`),
       spoken: `${name} ${t('air.spokenUnit', { count, amount })}. ${measured}`,

@@ -11,15 +11,19 @@ import type { CameraFeed } from './useRoad';
 
 const GAP = 12;
 
-export function Cameras({ feed: { rows, failed, listedAt } }: { feed: CameraFeed }): ReactNode {
+export function Cameras({ feed }: { feed: CameraFeed }): ReactNode {
   const { t } = useLocale();
   const { stacked, lineWidth } = useTheme();
+  const { rows, listedAt } = feed;
+  const failed = feed.failed || feed.staleness === 'failed';
   const width = stacked ? lineWidth : Math.floor((lineWidth - GAP) / 2);
 
   return (
     <>
       <SectionLabel>{t('road.cameras.title')}</SectionLabel>
-      {!rows && <Text size="label">{t(failed ? 'road.cameras.failed' : 'common.loading')}</Text>}
+      {(failed || !rows) && (
+        <Text size="label">{t(failed ? 'road.cameras.failed' : 'common.loading')}</Text>
+      )}
       {rows?.length === 0 && <Text size="label">{t('road.cameras.none')}</Text>}
       <View style={styles.grid}>
         {rows?.map((camera) => (

@@ -28,12 +28,13 @@ export function FullPicture({
   const now = useMinute();
   const { image, broken, retry } = usePicture(camera.url, listedAt);
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  const time = cameraTime(locale, camera, now);
   const age = camera.takenAt && formatAge(locale, camera.takenAt, now);
 
   return (
     <>
       <Text size="label" tone="muted" centred style={styles.time}>
-        {[cameraTime(locale, camera, now), age].filter(Boolean).join(' · ')}
+        {age ? `${t('road.cameras.taken', { time })} · ${age}` : time}
       </Text>
       {broken ? (
         <RailScroll>

@@ -9,10 +9,9 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
-import { formatTime } from '@/i18n/dates';
 import type { RoadCamera } from '@/weather/roadCameras';
 
-import { cameraPlace, describeCamera } from './cameraWords';
+import { cameraPlace, cameraTime, describeCamera } from './cameraWords';
 import { PICTURE_RATIO, usePicture } from './usePicture';
 
 interface Props {
@@ -37,6 +36,12 @@ export function Thumbnail({ camera, listedAt, width }: Props): ReactNode {
       onPress={() => router.navigate(`/camera/${camera.id}`)}
       style={[styles.cell, { width }]}
     >
+      <View>
+        <Text {...caption}>{cameraPlace(locale, camera)}</Text>
+        <Text {...caption} tone="muted">
+          {cameraTime(locale, camera, now)}
+        </Text>
+      </View>
       <View style={styles.picture}>
         <View style={[styles.placeholder, { borderColor: colours.muted }]}>
           {broken ? (
@@ -55,16 +60,13 @@ export function Thumbnail({ camera, listedAt, width }: Props): ReactNode {
           <Image {...image} resizeMethod="resize" style={StyleSheet.absoluteFill} />
         )}
       </View>
-      <Text {...caption}>{cameraPlace(locale, camera)}</Text>
-      <Text {...caption} tone="muted">
-        {camera.takenAt ? formatTime(locale, camera.takenAt, now) : t('road.cameras.undated')}
-      </Text>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { justifyContent: 'flex-start' },
+  // The caption is read first, and drawn under the picture.
+  cell: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   picture: { width: '100%', aspectRatio: PICTURE_RATIO, marginBottom: 4 },
   placeholder: {
     flex: 1,

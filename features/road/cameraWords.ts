@@ -12,14 +12,13 @@ export function cameraPlace(locale: Locale, { place, distanceKm = 0 }: RoadCamer
   return amount > 0 ? `${name}, ${formatQuantity(locale, { amount, unit: 'km' })}` : name;
 }
 
-/** "Taken 14:25" */
 export function cameraTime(locale: Locale, { takenAt }: RoadCamera, now: number): string {
-  return takenAt
-    ? locale.t('road.cameras.taken', { time: formatTime(locale, takenAt, now) })
-    : locale.t('road.cameras.undated');
+  return takenAt ? formatTime(locale, takenAt, now) : locale.t('road.cameras.undated');
 }
 
 export function describeCamera(locale: Locale, camera: RoadCamera, now: number): string {
-  const named = locale.t('road.cameras.named', { place: cameraPlace(locale, camera) });
-  return `${named}. ${cameraTime(locale, camera, now)}`;
+  return locale.t('road.cameras.named', {
+    place: cameraPlace(locale, camera),
+    time: cameraTime(locale, camera, now),
+  });
 }

@@ -1,6 +1,6 @@
 import { STATIONS } from '@/weather/stations';
 
-import { searchStations } from './search';
+import { searchPlaces, searchStations } from './search';
 
 const search = (text) => searchStations(STATIONS, text).map(({ id }) => id);
 
@@ -34,4 +34,21 @@ test('the main station comes before the gauge of the same town', () => {
 
 test.each(['hiiu', 'Hiiumaa', 'Хийумаа'])('%s finds the county', (text) => {
   expect(search(text)).toEqual(['heltermaa', 'kassari', 'luguse', 'ristna']);
+});
+
+test.each([
+  ['aasmae', ['Ääsmäe']],
+  [' ЭЭСМЯЭ ', ['Ääsmäe']],
+  ['мяндьяла', ['Mändjala']],
+  ['ma', ['Mändjala', 'Ääsmäe', 'Õismäe']],
+  ['Таллин', ['Õismäe']],
+  ['harjumaa', ['Ääsmäe', 'Õismäe']],
+  ['[', []],
+])('among places with only Estonian names, %j finds %j', (text, found) => {
+  const places = [
+    { names: ['Ääsmäe'], county: 'harju' },
+    { names: ['Mändjala'] },
+    { names: ['Õismäe', 'Tallinn'], county: 'harju' },
+  ];
+  expect(searchPlaces(places, text).map(({ names }) => names[0])).toEqual(found);
 });

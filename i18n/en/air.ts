@@ -1,6 +1,5 @@
 export const air = {
   title: 'Air',
-  credit: 'Environmental Research Centre',
   failed: "The Environmental Research Centre's air readings could not be loaded.",
   stations: 'Air stations',
   change: 'Air station: {{name}}. Change',
@@ -9,6 +8,7 @@ export const air = {
   quality: 'Air quality',
   graded: 'Air quality: {{grade}}, step {{position}} of {{total}}',
   ungraded: 'There is no reading from the last three hours, so the air quality is not known.',
+  partial: 'No recent reading of {{pollutants}}, so the air may be worse.',
   classes: {
     very_good: 'Very good',
     good: 'Good',
@@ -17,7 +17,7 @@ export const air = {
     very_poor: 'Very poor',
   },
   advice: {
-    very_good: 'The air is clean: enjoy it outdoors, or open a window.',
+    very_good: 'Go out, or open a window.',
     good: 'A fine time to be outdoors.',
     moderate: 'Fine for most people, but take it easy outdoors if your lungs are sensitive.',
     poor: 'Cut down on hard exercise outdoors, above all with a heart or lung condition.',

@@ -3,7 +3,6 @@ import type { air as english } from '../en/air';
 
 export const air: Translation<typeof english> = {
   title: 'Õhk',
-  credit: 'Keskkonnauuringute Keskus',
   failed: 'Keskkonnauuringute Keskuse õhuseire andmeid ei õnnestunud laadida.',
   stations: 'Õhuseirejaamad',
   change: 'Õhuseirejaam: {{name}}. Vaheta',
@@ -12,6 +11,7 @@ export const air: Translation<typeof english> = {
   quality: 'Õhukvaliteet',
   graded: 'Õhukvaliteet: {{grade}}, aste {{position}}, kokku {{total}}',
   ungraded: 'Viimase kolme tunni kohta andmeid ei ole, seega pole õhukvaliteet teada.',
+  partial: 'Värske näit puudub ({{pollutants}}), seega võib õhk olla halvem.',
   classes: {
     very_good: 'Väga hea',
     good: 'Hea',
@@ -20,7 +20,7 @@ export const air: Translation<typeof english> = {
     very_poor: 'Väga halb',
   },
   advice: {
-    very_good: 'Õhk on puhas: mine õue või tee aken lahti.',
+    very_good: 'Mine õue või tee aken lahti.',
     good: 'Hea aeg õues olemiseks.',
     moderate: 'Enamikule sobib, kuid tundlike hingamisteedega tasub õues rahulikumalt võtta.',
     poor: 'Väldi õues suurt pingutust, eriti südame- või kopsuhaiguse korral.',
