@@ -32,7 +32,7 @@ interface Props {
   /** The content's width over its height. Without it the content fills the frame. */
   aspectRatio?: number;
   /** The frame's. Without it the frame takes the room that there is. */
-  height?: number;
+  size?: Size;
   maxZoom?: number;
   /** Stands beside the + and − buttons, under the frame. */
   caption?: ReactNode;
@@ -46,14 +46,15 @@ interface Props {
  */
 export function Zoomable({
   aspectRatio,
-  height,
+  size,
   maxZoom = 8,
   caption,
   onTap,
   children,
 }: Props): ReactNode {
   const { columnWidth } = useTheme();
-  const [frame, setFrame] = useState<Size>({ width: columnWidth, height: height ?? columnWidth });
+  const [room, setRoom] = useState<Size>({ width: columnWidth, height: columnWidth });
+  const frame = size ?? room;
   const content = aspectRatio ? fitInto(frame, aspectRatio) : frame;
   const stage = { frame, content, maxZoom };
   const middle = { x: frame.width / 2, y: frame.height / 2 };
@@ -83,6 +84,8 @@ export function Zoomable({
     })
     .onChange(({ scaleChange }) => live.set(zoomAbout(stage, live.get(), scaleChange, focus.get())))
     .onEnd(rest);
+  // Claims two fingers at their first move: a page would start to scroll before a pinch is known.
+  const grip = Gesture.Pan().minPointers(2).minDistance(0);
   // Until there is something to pan, a drag scrolls the page.
   const pan = Gesture.Pan()
     .enabled(zoomed)
@@ -109,19 +112,21 @@ export function Zoomable({
   });
 
   return (
-    <GestureHandlerRootView style={!height && styles.grow}>
+    <GestureHandlerRootView style={!size && styles.grow}>
       <GestureDetector
-        gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), Gesture.Exclusive(doubleTap, tap))}
+        gesture={Gesture.Race(
+          Gesture.Simultaneous(pinch, grip, pan),
+          Gesture.Exclusive(doubleTap, tap),
+        )}
         touchAction={zoomed ? 'none' : 'pan-y'}
       >
         <View
           testID="sideways-zoom"
           collapsable={false}
           onLayout={({ nativeEvent: { layout } }) => {
-            // A hidden tab has no size.
-            if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
+            if (!size) setRoom({ width: layout.width, height: layout.height });
           }}
-          style={[styles.frame, height ? { height } : styles.grow]}
+          style={[styles.frame, size ? [size, styles.centred] : styles.grow]}
         >
           <Animated.View style={[content, moved]}>
             {typeof children === 'function' ? children(sight) : children}
@@ -135,5 +140,6 @@ export function Zoomable({
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  centred: { alignSelf: 'center' },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

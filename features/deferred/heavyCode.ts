@@ -3,4 +3,5 @@
 // chunk that a browser loads before the first screen.
 export { Zoomable } from '@/components/Zoomable';
 
+export { MapPage } from '../map/MapPage';
 export { StationManager } from '../stations/StationManager';

@@ -1,1 +1,12 @@
-export const map = { title: 'Kaart', zoomIn: 'Suurenda', zoomOut: 'Vähenda' };
+export const map = {
+  title: 'Kaart',
+  picture: 'Eesti kaart jaamade õhutemperatuuridega. Jaamade loend on kaardi all.',
+  zoomIn: 'Suurenda',
+  zoomOut: 'Vähenda',
+  mainStations: 'Põhijaamad',
+  otherStations: 'Muud jaamad',
+  add: 'Lisa lemmikuks',
+  remove: 'Eemalda',
+  open: 'Ava',
+  close: 'Sulge',
+};

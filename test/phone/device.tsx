@@ -30,3 +30,20 @@ jest.mock('react-native-sortables', () => {
 });
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// The map and its markers as plain views that keep their props. Their commands are spies.
+jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  const commands = { animateCamera: jest.fn(), redraw: jest.fn() };
+
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => commands);
+    return <View {...props} />;
+  }
+  function Marker({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ redraw: () => commands.redraw(props.identifier) }));
+    return <View testID={`marker-${props.identifier}`} {...props} />;
+  }
+  return { __esModule: true, default: MapView, Marker, commands };
+});
