@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import * as v from 'valibot';
 
+import { type PastTemperature, utcDay } from '@/weather/comparisons';
 import type { Observation } from '@/weather/observation';
-import type { PastTemperature } from '@/weather/pastTemperature';
 import { round } from '@/weather/units';
 
 import { favourites, isFavourite } from './favourites';
@@ -28,7 +28,6 @@ const SheetSchema = v.object({
 
 type Sheet = v.InferOutput<typeof SheetSchema>;
 
-const dayOf = (time: number): number => Math.floor(time / millisecondsInDay);
 const keyOf = (day: number): string => `selge.history.${day % HISTORY_DAYS}`;
 
 async function readSheet(day: number): Promise<Sheet> {
@@ -43,7 +42,7 @@ async function addToSheet(day: number, observations: Observation[]): Promise<voi
   const before = pack(sheet);
   for (const { stationId, measuredAt, tempC } of observations) {
     const time = Date.parse(measuredAt);
-    if (tempC === undefined || dayOf(time) !== day) continue;
+    if (tempC === undefined || utcDay(time) !== day) continue;
     if (!sheet.stations.includes(stationId)) sheet.stations.push(stationId);
     const row = (sheet.rows[Math.floor((time % millisecondsInDay) / millisecondsInMinute)] ??= []);
     row[sheet.stations.indexOf(stationId)] = round(tempC * 10);
@@ -55,7 +54,7 @@ async function addToSheet(day: number, observations: Observation[]): Promise<voi
 async function recordFavourites(observations: Observation[]): Promise<void> {
   await favourites.load();
   const wanted = observations.filter(({ stationId }) => isFavourite(stationId));
-  for (const day of new Set(wanted.map(({ measuredAt }) => dayOf(Date.parse(measuredAt))))) {
+  for (const day of new Set(wanted.map(({ measuredAt }) => utcDay(Date.parse(measuredAt))))) {
     await addToSheet(day, wanted);
   }
 }
@@ -70,7 +69,7 @@ export function recordHistory(observations: Observation[]): Promise<void> {
 
 /** A station's readings on the UTC days of the given times. Rejects when storage cannot be read. */
 export async function readHistory(stationId: string, times: number[]): Promise<PastTemperature[]> {
-  const sheets = await Promise.all([...new Set(times.map(dayOf))].map(readSheet));
+  const sheets = await Promise.all([...new Set(times.map(utcDay))].map(readSheet));
   return sheets.flatMap(({ day, stations, rows }) =>
     Object.entries(rows).flatMap(([minute, row]) => {
       const tenths = row[stations.indexOf(stationId)];

@@ -19,6 +19,8 @@ export interface Station extends Point {
   measures: Measures;
   hasUV: boolean;
   hasArchive: boolean;
+  /** Its code in the agency's archive, if it has one. */
+  archiveCode?: string;
   /** May be empty, "0" or shared with another station. */
   wmoCode: string;
   /** The feed's present name for the station, then any former one. */

@@ -20,6 +20,7 @@ import { inTallinn } from '@/weather/time';
 import { distance } from '@/weather/units';
 
 import { WarningLine } from '../warnings/WarningLine';
+import { Comparisons } from './Comparisons';
 import { Hero } from './Hero';
 import { PairGrid } from './PairGrid';
 import { conditionPairs, sunPairs } from './pairs';
@@ -82,6 +83,9 @@ export function Conditions({
       <PairGrid pairs={conditionPairs(locale, observation ?? {})} />
       <WarningLine county={station.county} />
       <FullerNeighbour station={station} />
+      {observation?.tempC !== undefined && (
+        <Comparisons station={station} observation={observation} />
+      )}
       <PairGrid spread pairs={sunPairs(locale, sunDay(inTallinn(now).date, station))} />
       <FeedFooter feed={feed} credit={t('common.agency')} />
     </FeedScroll>
