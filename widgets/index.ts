@@ -2,6 +2,7 @@ import { favourites } from '@/storage/favourites';
 import { queryClient } from '@/storage/queryClient';
 import { settings } from '@/storage/settings';
 
+import { KINDS, sourcesOf } from './homeScreen';
 import { homeScreen } from './platform';
 
 /** Hands the latest data and choices to the widgets, if they have changed. Never rejects. */
@@ -11,7 +12,7 @@ export async function updateWidgets(): Promise<void> {
 
 /** The names of the sources that the placed widgets show. */
 export async function widgetNeeds(): Promise<string[]> {
-  return (await homeScreen?.needs()) ?? [];
+  return sourcesOf((await homeScreen?.placed().catch(() => KINDS)) ?? []);
 }
 
 /** Updates the widgets at every change, until the returned function is called. */

@@ -1,9 +1,4 @@
-/** What the app asks of a phone's home screen. */
-export interface HomeScreen {
-  register: (refresh: () => Promise<unknown>) => void;
-  update: () => Promise<void>;
-  needs: () => Promise<string[]>;
-}
+import type { HomeScreen } from './homeScreen';
 
-/** A browser has no home screen. */
+/** A browser has none. */
 export const homeScreen: HomeScreen | undefined = undefined;

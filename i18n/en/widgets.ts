@@ -1,1 +1,21 @@
-export const widgets = {} as const;
+export const widgets = {
+  open: 'Open Selge',
+  old: 'Out of date',
+  oldForecast: 'Old forecast',
+  noForecast: 'No forecast',
+  night: 'Night',
+  wind: '{{speed}}, gusts {{gust}}',
+  daytime: {
+    mon: 'Monday daytime',
+    tue: 'Tuesday daytime',
+    wed: 'Wednesday daytime',
+    thu: 'Thursday daytime',
+    fri: 'Friday daytime',
+    sat: 'Saturday daytime',
+    sun: 'Sunday daytime',
+  },
+  highAndLow: 'high {{high}}, low {{low}}',
+  warning: '{{type}}, level\u00a0{{level}}',
+  until: '{{areas}} · until {{time}}',
+  roadStation: '{{name}}, road',
+} as const;

@@ -1,0 +1,68 @@
+import type { Locale } from '@/i18n';
+import { formatDate, weekdayOf } from '@/i18n/dates';
+import { writeHeadline, writeOutlook } from '@/i18n/forecastWriter';
+import { formatTemperature } from '@/i18n/numbers';
+import { type ForecastDay, halfDay, type Period, PERIODS } from '@/weather/forecast';
+import { fromTallinn } from '@/weather/time';
+
+import { skyGlyph } from '../glyphs';
+import { endOfDate } from '../shown';
+import type { Content, DayWords, PeriodWords } from '../snapshot';
+import { aloud } from './aloud';
+import { writeStamp } from './stamp';
+
+/** The agency does not say which hours its night and day cover. */
+const ENDS: Record<Period, string> = { night: '06:00', day: '18:00' };
+
+function weekday({ t }: Locale, date: string): string {
+  return t(`weekdays.${weekdayOf(date)}`).replace(/^./, (first) => first.toUpperCase());
+}
+
+function writePeriod(locale: Locale, day: ForecastDay, period: Period): PeriodWords {
+  const { t } = locale;
+  const facts = halfDay(day, period);
+  const night = period === 'night';
+  const title = t(`${night ? 'forecast.night' : 'widgets.daytime'}.${weekdayOf(day.date)}`);
+  const range = writeHeadline(facts);
+  // The range stands just above the text, which repeats it only for want of a sky.
+  const told = facts.phenomenon ? { ...facts, minC: undefined, maxC: undefined } : facts;
+  return {
+    endsAt: fromTallinn(day.date, ENDS[period]),
+    name: night ? t('widgets.night') : weekday(locale, day.date),
+    glyph: skyGlyph(facts.phenomenon, night),
+    range,
+    // A word joiner keeps "4–10 m/s" on one line.
+    outlook: `${title}. ${writeOutlook(locale, told)}`.replace(/[–…/]/g, '$&\u2060'),
+    spoken: aloud(
+      locale,
+      title,
+      facts.phenomenon && t(`phenomena.${facts.phenomenon}.label`),
+      range,
+    ),
+  };
+}
+
+function writeDay(
+  locale: Locale,
+  { date, dayPhenomenon, dayMaxC, nightMinC }: ForecastDay,
+): DayWords {
+  const { t } = locale;
+  const figures = { high: formatTemperature(dayMaxC), low: formatTemperature(nightMinC) };
+  const sky = dayPhenomenon && t(`phenomena.${dayPhenomenon}.label`);
+  return {
+    endsAt: endOfDate(date),
+    name: weekday(locale, date),
+    glyph: skyGlyph(dayPhenomenon, false),
+    ...figures,
+    spoken: aloud(locale, formatDate(locale, date), sky, t('widgets.highAndLow', figures)),
+  };
+}
+
+export function writeForecast(locale: Locale, days: ForecastDay[] = []): Content['forecast'] {
+  return {
+    periods: days.flatMap((day) => PERIODS.map((period) => writePeriod(locale, day, period))),
+    days: days.map((day) => writeDay(locale, day)),
+    stamp: days[0] && writeStamp(locale, days[0].fetchedAt, 'oldForecast'),
+    absent: locale.t('widgets.noForecast'),
+  };
+}
