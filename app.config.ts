@@ -8,6 +8,8 @@ export default function withBuildSettings({ config }: ConfigContext): ConfigCont
     ...config,
     plugins: [
       ...(config.plugins ?? []),
+      './plugins/withWidgets',
+      './plugins/withoutBackgroundFetch',
       ['react-native-maps', { androidGoogleMapsApiKey: android, iosGoogleMapsApiKey: ios }],
     ],
     // Android crashes when a map mounts without a key, so the app must know whether it has one.
