@@ -123,6 +123,8 @@ export function Zoomable({
         <View
           testID="sideways-zoom"
           collapsable={false}
+          // A browser's pull to refresh must not take a pan for a pull.
+          onTouchEnd={(event) => zoomed && event.stopPropagation()}
           onLayout={({ nativeEvent: { layout } }) => {
             if (!size) setRoom({ width: layout.width, height: layout.height });
           }}

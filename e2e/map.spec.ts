@@ -82,13 +82,19 @@ test('the buttons zoom, more labels appear at their own size, and a drag pans', 
   expect((await viljandi.boundingBox()).width).toBeCloseTo(whole.box.width, 0);
 
   const { x } = await middleOf(page, 'viljandi');
-  await app.drag(page.getByTestId('sideways-zoom'), -100, -60);
+  await app.drag(page.getByTestId('sideways-zoom'), -100, 0);
   await expect.poll(async () => (await middleOf(page, 'viljandi')).x).toBeLessThan(x - 60);
   await tapLabel(page, 'tartu-toravere');
   await expect(app.role('dialog', 'Tartu-Tõravere')).toBeVisible();
 
+  await app.drag(page.getByTestId('sideways-zoom'), 0, 100);
   await app.press('Zoom out');
   await expect.poll(() => viljandi.boundingBox()).toEqual(whole.box);
+  expect(app.asked('observations')).toBe(1);
+
+  // With nothing to pan, the drag scrolls the page.
+  await app.drag(page.getByTestId('sideways-zoom'), 0, -100);
+  await expect.poll(async () => (await viljandi.boundingBox()).y).toBeLessThan(whole.box.y - 50);
 });
 
 test('a pinch and a double tap zoom in on the place under the fingers', async ({ app, page }) => {

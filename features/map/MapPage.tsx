@@ -44,7 +44,9 @@ export function MapPage(): ReactNode {
 
   return (
     <>
-      <PinnedBanner feed={feed} />
+      <View style={feed.staleness && { marginBottom: 8 }}>
+        <PinnedBanner feed={feed} />
+      </View>
       {/* On Android a scroll view outside the root would take every drag up or down the map. */}
       <GestureHandlerRootView>
         <FeedScroll feed={feed}>

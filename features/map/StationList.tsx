@@ -28,7 +28,9 @@ export const StationList = memo(function StationList({
 
   const [count, setCount] = useState(BATCH);
   useEffect(() => {
-    if (count < STATIONS.length) startTransition(() => setCount(count + BATCH));
+    if (count >= STATIONS.length) return undefined;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + BATCH)));
+    return () => cancelAnimationFrame(frame);
   }, [count]);
 
   const rows = (stations: Station[]): ReactNode => (

@@ -60,7 +60,7 @@ function Figure({
         <WeatherIcon
           phenomenon={phenomenon}
           night={!isDaylight(Date.parse(measuredAt), station)}
-          size={size * 1.2}
+          size={size * 1.1}
         />
       )}
       <Display size={size}>{figure}</Display>
@@ -170,6 +170,6 @@ const styles = StyleSheet.create({
   close: { marginRight: -10, alignSelf: 'flex-start' },
   summary: { marginTop: -4, marginBottom: -16 },
   figureFirst: { flexDirection: 'column-reverse' },
-  figure: { flexDirection: 'row', alignItems: 'center' },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   actions: { marginTop: 10 },
 });
