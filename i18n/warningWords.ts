@@ -40,10 +40,13 @@ export function warningLevel({ t }: Locale, level: WarningLevel): string {
 
 /** "Harju County, Pärnu County", or "All counties" in place of fifteen names. */
 export function warningAreas({ t }: Locale, areas: readonly Area[]): string {
-  const nameOf = (area: Area): string => t(`warnings.areas.${area}`);
-  if (!COUNTIES.every((county) => areas.includes(county))) return areas.map(nameOf).join(', ');
+  const counties = COUNTIES.filter((county) => areas.includes(county));
   const waters = WATERS.filter((water) => areas.includes(water));
-  return [t('warnings.allCounties'), ...waters.map(nameOf)].join(', ');
+  const land =
+    counties.length === COUNTIES.length
+      ? [t('warnings.allCounties')]
+      : counties.map((county) => t('warnings.county', { name: t(`counties.${county}`) }));
+  return [...land, ...waters.map((water) => t(`warnings.waters.${water}`))].join(', ');
 }
 
 /** "Harju, Pärnu, sea", or "5 counties" where the names would fill the line. */

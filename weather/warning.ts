@@ -57,6 +57,7 @@ export const WarningSchema = v.object({
   /** An advance notice: the agency may yet issue, move or withdraw it. */
   advance: v.boolean(),
   firstSeenAt: instant,
+  /** As the notification log stood at the last fetch. The log itself decides what is sent. */
   notified: v.boolean(),
 });
 
@@ -154,11 +155,16 @@ export function pressingWarnings(
   return joined;
 }
 
-/** Carries the app's own fields over to a new reply, by id. */
-export function keepOwnFields(fresh: Warning[], earlier: Warning[] = []): Warning[] {
-  const known = new Map(earlier.map((warning) => [warning.id, warning]));
-  return fresh.map((warning) => {
-    const { firstSeenAt, notified } = known.get(warning.id) ?? warning;
-    return { ...warning, firstSeenAt, notified };
-  });
+/** Fills in the app's own fields of a new reply, by id. */
+export function withOwnFields(
+  fresh: Warning[],
+  earlier: Warning[],
+  notifiedIds: string[],
+): Warning[] {
+  const firstSeen = new Map(earlier.map(({ id, firstSeenAt }) => [id, firstSeenAt]));
+  return fresh.map((warning) => ({
+    ...warning,
+    firstSeenAt: firstSeen.get(warning.id) ?? warning.firstSeenAt,
+    notified: notifiedIds.includes(warning.id),
+  }));
 }

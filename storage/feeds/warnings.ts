@@ -1,14 +1,26 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { sources } from '@/sources';
-import { keepOwnFields, type Warning, WarningSchema } from '@/weather/warning';
+import { type Warning, WarningSchema, withOwnFields } from '@/weather/warning';
 
 import { type CacheRules, someRows } from '../cacheRule';
+import { notificationLog } from '../notificationLog';
+
+function notifiedIds(): string[] {
+  return notificationLog
+    .get()
+    .filter(({ kind, state }) => kind === 'warning' && state === 'sent')
+    .map(({ key }) => key);
+}
 
 export const warningsQuery = queryOptions({
   queryKey: ['warnings'],
   queryFn: async ({ client, queryKey }): Promise<Warning[]> =>
-    keepOwnFields(await sources.warnings.fetch({ now: Date.now() }), client.getQueryData(queryKey)),
+    withOwnFields(
+      await sources.warnings.fetch({ now: Date.now() }),
+      client.getQueryData(queryKey) ?? [],
+      notifiedIds(),
+    ),
 });
 
 export const warningsCache: CacheRules = {
