@@ -40,7 +40,7 @@ test('3. language switch', async ({ app, page }) => {
   await expect(app.role('heading', 'Настройки')).toBeVisible();
   await expectNoLatin();
   await app.press('Назад');
-  await expect(page.getByTestId('night-paragraph')).toContainText(/Температура .* ветер .*м\/с/);
+  await expect(page.getByTestId('night-paragraph')).toContainText(/Температура .* Ветер .*м\/с/);
   await expectNoLatin();
   await app.role('tab', 'Сейчас').click();
   await expect(app.role('heading', 'Таллинн-Харку')).toBeVisible();

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { calendarDate, instant, maybeNumber, maybePhenomenon } from './fields';
+import { type Details, DetailsSchema, type Wind, WindSchema } from './forecastFacts';
 import type { Phenomenon } from './phenomena';
 import { inTallinn } from './time';
-import { COMPASS } from './wind';
 
 /** A date's night comes before its day. */
 export const PERIODS = ['night', 'day'] as const;
@@ -21,11 +21,18 @@ const RegionNoteSchema = v.object({
   tempMaxC: maybeNumber,
 });
 
-const InlandWindSchema = v.object({
-  directions: v.union([v.array(v.picklist(COMPASS)), v.literal('variable')]),
-  minMs: maybeNumber,
-  maxMs: maybeNumber,
-  gustMs: maybeNumber,
+/** The agency's own text for a night or a day. Only the first date has the waters. */
+const PassagesSchema = v.object({
+  land: v.optional(v.string()),
+  sea: v.optional(v.string()),
+  peipsi: v.optional(v.string()),
+});
+
+export const WordingSchema = v.object({
+  date: calendarDate,
+  nightWording: v.optional(PassagesSchema),
+  dayWording: v.optional(PassagesSchema),
+  fetchedAt: instant,
 });
 
 export const ForecastDaySchema = v.object({
@@ -40,8 +47,12 @@ export const ForecastDaySchema = v.object({
   windMinMs: maybeNumber,
   windMaxMs: maybeNumber,
   gustMs: maybeNumber,
-  nightWind: v.optional(InlandWindSchema),
-  dayWind: v.optional(InlandWindSchema),
+  nightWind: v.optional(WindSchema),
+  dayWind: v.optional(WindSchema),
+  nightDetails: v.optional(DetailsSchema),
+  dayDetails: v.optional(DetailsSchema),
+  nightWording: v.optional(PassagesSchema),
+  dayWording: v.optional(PassagesSchema),
   regions: v.array(RegionNoteSchema),
   /** When this version was first received: the feed has no issue time. */
   issuedAt: instant,
@@ -49,7 +60,8 @@ export const ForecastDaySchema = v.object({
 });
 
 export type RegionNote = v.InferOutput<typeof RegionNoteSchema>;
-export type InlandWind = v.InferOutput<typeof InlandWindSchema>;
+export type Passages = v.InferOutput<typeof PassagesSchema>;
+export type Wording = v.InferOutput<typeof WordingSchema>;
 export type ForecastDay = v.InferOutput<typeof ForecastDaySchema>;
 
 /** The facts of one paragraph. */
@@ -57,7 +69,8 @@ export interface HalfDay {
   phenomenon?: Phenomenon;
   minC?: number;
   maxC?: number;
-  wind?: InlandWind;
+  wind?: Wind;
+  details?: Details;
   regions: RegionNote[];
 }
 
@@ -67,6 +80,7 @@ export function halfDay(day: ForecastDay, period: Period): HalfDay {
     minC: day[`${period}MinC`],
     maxC: day[`${period}MaxC`],
     wind: day[`${period}Wind`],
+    details: day[`${period}Details`],
     regions: day.regions.filter((region) => region.period === period),
   };
 }
@@ -79,7 +93,9 @@ export function daysAhead(days: readonly ForecastDay[], now: number): ForecastDa
 function contentOf(days: readonly ForecastDay[]): string {
   // The schema puts the fields in one order, wherever the days came from.
   const ordered = v.parse(v.array(ForecastDaySchema), days);
-  return JSON.stringify(ordered.map(({ issuedAt, fetchedAt, ...content }) => content));
+  // The sea forecast is reissued on a timetable of its own.
+  const ignored = ['issuedAt', 'fetchedAt', 'sea'];
+  return JSON.stringify(ordered, (key, value) => (ignored.includes(key) ? undefined : value));
 }
 
 /** A forecast that has not changed keeps the time at which it was first received. */

@@ -1,7 +1,14 @@
 import type { HalfDay, Place } from './forecast';
+import { isToldOfAll } from './forecastSky';
 import type { Phenomenon } from './phenomena';
 
 const NOTABLE_DIFFERENCE_C = 3;
+
+/** Two codes for one thing. */
+const SYNONYMS: Partial<Record<Phenomenon, Phenomenon>> = {
+  Overcast: 'Cloudy',
+  'Blowing snow': 'Snowstorm',
+};
 
 export interface SkyNote {
   phenomenon: Phenomenon;
@@ -16,10 +23,12 @@ export interface TemperatureNote {
 }
 
 /** Places whose phenomenon is not the national one, grouped by phenomenon. */
-export function skyNotes({ phenomenon: national, regions }: HalfDay): SkyNote[] {
+export function skyNotes(facts: HalfDay): SkyNote[] {
+  const usual = (code?: Phenomenon): Phenomenon | undefined => code && (SYNONYMS[code] ?? code);
   const notes = new Map<Phenomenon, Place[]>();
-  for (const { phenomenon, place } of regions) {
-    if (phenomenon && phenomenon !== national) {
+  for (const { place, ...region } of facts.regions) {
+    const phenomenon = usual(region.phenomenon);
+    if (phenomenon && phenomenon !== usual(facts.phenomenon) && !isToldOfAll(facts, phenomenon)) {
       notes.set(phenomenon, [...(notes.get(phenomenon) ?? []), place]);
     }
   }

@@ -1,4 +1,7 @@
-import { FORECAST_URL } from '@/sources/agency/forecast';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { type Language, LANGUAGES } from '@/i18n/languages';
+import { forecastUrl } from '@/sources/agency/forecastFeed';
 import { type Period, PERIODS, type Place, PLACES } from '@/weather/forecast';
 import { findStation, STATIONS } from '@/weather/stations';
 import { inTallinn, shiftDate } from '@/weather/time';
@@ -6,8 +9,9 @@ import { round } from '@/weather/units';
 import { compassPoint } from '@/weather/wind';
 
 import { type SampleWeather, sampleWeather } from './climate';
+import { DIRECTIONS, sampleProse } from './forecastProse';
 import type { Scenario } from './scenario';
-import { numberField, type StandIns, xml } from './standIn';
+import { numberField, type StandIns, textField, xml } from './standIn';
 import { DECLARATION, elements } from './xml';
 
 const PLACE_STATIONS: Record<Place, string> = {
@@ -22,16 +26,6 @@ const WIND_STATIONS = {
   Kuusiku: 'kuusiku',
   'Väike-Maarja': 'vaike-maarja',
   Võrtsjärv: 'rannu-joesuu',
-};
-const DIRECTIONS = {
-  N: 'North',
-  NE: 'Northeast',
-  E: 'East',
-  SE: 'Southeast',
-  S: 'South',
-  SW: 'Southwest',
-  W: 'West',
-  NW: 'Northwest',
 };
 
 function windOf({ windDeg, windMs }: SampleWeather): {
@@ -49,7 +43,13 @@ function windOf({ windDeg, windMs }: SampleWeather): {
 }
 
 /** Only the first date has places, wind elements and the forecasts for the waters. */
-function periodXml(date: string, period: Period, first: boolean, scenario: Scenario): string {
+function periodXml(
+  date: string,
+  period: Period,
+  first: boolean,
+  scenario: Scenario,
+  language: Language,
+): string {
   const instant = Date.parse(`${date}T${period === 'night' ? '01' : '12'}:00Z`);
   const at = (stationId: string): SampleWeather => sampleWeather(instant, findStation(stationId)!);
   const everywhere = STATIONS.map((station) => sampleWeather(instant, station).tempC);
@@ -57,15 +57,18 @@ function periodXml(date: string, period: Period, first: boolean, scenario: Scena
   const tempmin = forcedMin ?? Math.floor(Math.min(...everywhere));
   const tempmax = forcedMin === undefined ? Math.ceil(Math.max(...everywhere)) : forcedMin + 4;
   const phenomenon = scenario.phenomenon ?? at('turi').phenomenon;
-  const { direction, speedmin, speedmax, gust } = windOf(at('turi'));
-  const wind = `${direction} ${speedmin}-${speedmax}${gust ? `, in gusts up to ${gust}` : ''} m/s.`;
-
-  const national = elements({
+  const prose = sampleProse(language, {
+    period,
     phenomenon,
-    tempmin,
-    tempmax,
-    text: `${phenomenon}. ${wind} Air temperature ${tempmin}..${tempmax}°C.`,
+    minC: tempmin,
+    maxC: tempmax,
+    inland: at('turi'),
+    coast: at('kuressaare-linn'),
+    later: sampleWeather(instant + 6 * millisecondsInHour, findStation('turi')!),
   });
+
+  const text = (language === 'en' && scenario.forecastText) || prose.land;
+  const national = elements({ phenomenon, tempmin, tempmax, text });
   if (!first) return `<${period}>\n${national}</${period}>\n`;
 
   const places = PLACES.map((name) => {
@@ -80,16 +83,22 @@ function periodXml(date: string, period: Period, first: boolean, scenario: Scena
   const winds = Object.entries(WIND_STATIONS).map(
     ([name, id]) => `<wind>\n${elements({ name, ...windOf(at(id)) })}</wind>\n`,
   );
-  const waters = elements({ sea: period === 'night' && wind, peipsi: wind });
+  const waters = elements({ sea: period === 'night' && prose.sea, peipsi: prose.peipsi });
   return `<${period}>\n${national}${places.join('')}${winds.join('')}${waters}</${period}>\n`;
 }
 
 /** Like the agency's, it starts with today until noon and with tomorrow after that. */
-export function forecastXml(now: number, scenario: Scenario = {}): string {
+export function forecastXml(
+  now: number,
+  scenario: Scenario = {},
+  language: Language = 'en',
+): string {
   const { date: today, clock } = inTallinn(now);
   const days = [0, 1, 2, 3].map((index) => {
     const date = shiftDate(today, clock < '12:00' ? index : index + 1);
-    const periods = PERIODS.map((period) => periodXml(date, period, index === 0, scenario));
+    const periods = PERIODS.map((period) =>
+      periodXml(date, period, index === 0, scenario, language),
+    );
     return `<forecast date="${date}">\n${periods.join('')}</forecast>\n`;
   });
   return `${DECLARATION}<forecasts>\n${days.join('')}</forecasts>\n`;
@@ -98,8 +107,16 @@ export function forecastXml(now: number, scenario: Scenario = {}): string {
 export const forecastFields = {
   /** For every night, the nation and the six places alike. */
   nightMinC: numberField,
+  /** The English prose of every night and day. */
+  forecastText: textField,
 };
 
 export const forecastStandIns: StandIns = {
-  forecast: { prefix: FORECAST_URL, reply: ({ now }, scenario) => xml(forecastXml(now, scenario)) },
+  forecast: {
+    prefix: forecastUrl('et'),
+    reply: ({ now, url }, scenario) => {
+      const language = LANGUAGES.find((candidate) => forecastUrl(candidate) === url.href) ?? 'et';
+      return xml(forecastXml(now, scenario, language));
+    },
+  },
 };

@@ -15,7 +15,7 @@ beforeEach(() => {
 
 test.each([
   ['/', 'Light snow. Feels like −9°'],
-  ['/forecast', /^Light snow\. Temperature .*Inland/],
+  ['/forecast', /^Light snow in .*places\. Temperature .* on the coast/],
   ['/stations', 'Favourites, 2 of 10'],
   ['/station/tartu', 'Nearest full readings: Tartu-Tõravere, 20 km'],
   ['/station/atlantis', 'There is no such page.'],

@@ -1,8 +1,156 @@
-/** The writer gives each sentence its capital. */
+/**
+ * The writer gives each sentence its capital and its full stop. Of the words for when, where and
+ * how widely, `lead` is the first and `rest` the others, so that an Estonian verb can come second.
+ */
 export const forecastText = {
-  temperature: 'Temperature {{range}}.',
+  times: {
+    atFirst: 'at first',
+    later: 'later',
+    beforeMidnight: 'before midnight',
+    midnight: 'around midnight',
+    afterMidnight: 'after midnight',
+    byMorning: 'towards morning',
+    morning: 'in the morning',
+    forenoon: 'before noon',
+    noon: 'around midday',
+    afternoon: 'in the afternoon',
+    byEvening: 'towards evening',
+    evening: 'in the evening',
+  },
+  areas: {
+    islands: 'on the islands',
+    saaremaa: 'on Saaremaa',
+    hiiumaa: 'on Hiiumaa',
+    islandCoasts: 'on the island coasts',
+    coast: 'on the coast',
+    westCoast: 'on the west coast',
+    northCoast: 'on the north coast',
+    gulfOfRiga: 'around the Gulf of Riga',
+    N: 'in the north',
+    NE: 'in the north-east',
+    E: 'in the east',
+    SE: 'in the south-east',
+    S: 'in the south',
+    SW: 'in the south-west',
+    W: 'in the west',
+    NW: 'in the north-west',
+    centre: 'in central Estonia',
+    inland: 'inland',
+    mainland: 'on the mainland',
+    peipsi: 'by Lake Peipsi',
+    elsewhere: 'elsewhere',
+    underThunder: 'in thunderstorms',
+    underClearSky: 'under clear skies',
+  },
+  extents: {
+    some: 'in places',
+    many: 'in many places',
+    atTimes: 'at times',
+  },
+  there: 'there',
+  within: '{{extent}} {{area}}',
+  figure: '{{value}} {{rest}} {{lead}}',
   upTo: 'up to {{value}}',
   atLeast: 'at least {{value}}',
+  /** In Estonian they are partitive, and in Russian all masculine, as `spell` needs. */
+  falls: {
+    lightRain: 'light rain',
+    rain: 'rain',
+    heavyRain: 'heavy rain',
+    lightShowers: 'light showers',
+    showers: 'showers',
+    heavyShowers: 'heavy showers',
+    drizzle: 'drizzle',
+    freezingRain: 'freezing rain',
+    lightSleet: 'light sleet',
+    sleet: 'sleet',
+    lightSnow: 'light snow',
+    snow: 'snow',
+    heavySnow: 'heavy snow',
+    lightSnowShowers: 'light snow showers',
+    snowShowers: 'snow showers',
+    heavySnowShowers: 'heavy snow showers',
+  },
+  spell: {
+    one: {
+      certain: '{{what}} {{rest}} {{lead}}',
+      possible: 'a chance of {{what}} {{rest}} {{lead}}',
+    },
+    several: {
+      certain: '{{what}} {{rest}} {{lead}}',
+      possible: 'a chance of {{what}} {{rest}} {{lead}}',
+    },
+    heavier: {
+      certain: '{{main}}, heavy {{rest}} {{lead}}',
+      possible: '{{main}}, possibly heavy {{rest}} {{lead}}',
+    },
+    withStorm: { certain: '{{main}}, with {{what}}', possible: '{{main}}, possibly with {{what}}' },
+    oneMore: {
+      certain: '{{main}}, with {{what}} {{rest}} {{lead}}',
+      possible: '{{main}}, with a chance of {{what}} {{rest}} {{lead}}',
+    },
+    severalMore: {
+      certain: '{{main}}, with {{what}} {{rest}} {{lead}}',
+      possible: '{{main}}, with a chance of {{what}} {{rest}} {{lead}}',
+    },
+  },
+  storms: { thunder: 'thunder', hail: 'hail', thunderAndHail: 'thunder and hail' },
+  dry: {
+    wholly: 'dry',
+    mostly: 'mostly dry',
+  },
+  occurrences: {
+    precipitation: {
+      certain: 'some precipitation {{rest}} {{lead}}',
+      possible: 'a chance of precipitation {{rest}} {{lead}}',
+    },
+    thunder: {
+      certain: 'thunderstorms {{rest}} {{lead}}',
+      possible: 'thunder is possible {{rest}} {{lead}}',
+    },
+    hail: { certain: 'hail {{rest}} {{lead}}', possible: 'hail is possible {{rest}} {{lead}}' },
+    thunderAndHail: {
+      certain: 'thunder and hail {{rest}} {{lead}}',
+      possible: 'thunder and hail are possible {{rest}} {{lead}}',
+    },
+    squalls: {
+      certain: 'strong gusts {{rest}} {{lead}}',
+      possible: 'strong gusts are possible {{rest}} {{lead}}',
+    },
+    blizzard: {
+      certain: 'blizzard conditions {{rest}} {{lead}}',
+      possible: 'a blizzard is possible {{rest}} {{lead}}',
+    },
+    drifting: {
+      certain: 'drifting snow {{rest}} {{lead}}',
+      possible: 'snow may drift {{rest}} {{lead}}',
+    },
+    fog: { certain: 'fog {{rest}} {{lead}}', possible: 'fog is possible {{rest}} {{lead}}' },
+    mist: { certain: 'mist {{rest}} {{lead}}', possible: 'mist is possible {{rest}} {{lead}}' },
+    groundFrost: {
+      certain: 'ground frost {{rest}} {{lead}}',
+      possible: 'ground frost is possible {{rest}} {{lead}}',
+    },
+    glaze: {
+      certain: 'glazed ice is expected {{rest}} {{lead}}',
+      possible: 'there is a risk of glazed ice {{rest}} {{lead}}',
+    },
+    slippery: {
+      certain: 'roads will be slippery {{rest}} {{lead}}',
+      possible: 'roads may be slippery {{rest}} {{lead}}',
+    },
+    fire: {
+      certain: 'the risk of wildfire is high {{rest}} {{lead}}',
+      possible: 'the risk of wildfire may be high {{rest}} {{lead}}',
+    },
+  },
+  temperature: {
+    sentence: 'temperature {{parts}}',
+    unlike: 'but {{figure}}',
+    ofFrost: '{{sentence}}, {{figure}}',
+    downTo: 'down to {{value}}',
+    about: 'around {{value}}',
+  },
   directions: {
     N: 'northerly',
     NE: 'north-easterly',
@@ -18,13 +166,40 @@ export const forecastText = {
     two: '{{a}} to {{b}} wind',
     three: '{{a}}, {{b}} or {{c}} wind',
     variable: 'variable wind',
+    any: 'wind',
   },
-  inland: {
-    directionAndSpeed: 'Inland, {{wind}} {{speed}}',
-    direction: 'Inland, {{wind}}',
-    speed: 'Inland, wind {{speed}}',
-    withGusts: '{{steady}}, gusts up to {{gust}}.',
-    gustsAlone: 'Inland, gusts up to {{gust}}.',
+  broadWind: {
+    N: 'mainly northerly wind',
+    E: 'mainly easterly wind',
+    S: 'mainly southerly wind',
+    W: 'mainly westerly wind',
+  },
+  turning: {
+    one: '{{wind}}, later {{a}},',
+    two: '{{wind}}, later {{a}} to {{b}},',
+  },
+  forces: {
+    light: 'light',
+    moderate: 'moderate',
+    strong: 'strong',
+  },
+  steady: {
+    directionAndSpeed: '{{wind}} {{speed}}',
+    directionAndForce: '{{force}} {{wind}}',
+    force: '{{force}} {{wind}}',
+    direction: '{{wind}}',
+    speed: 'wind {{speed}}',
+    speedThere: 'wind {{speed}}',
+    placed: '{{place}}, {{wind}}',
+  },
+  gusts: {
+    after: 'gusts {{speed}} {{rest}} {{lead}}',
+    alone: 'gusts {{speed}} {{rest}} {{lead}}',
+    over: 'over {{value}}',
+  },
+  trends: {
+    rising: 'the wind will pick up {{rest}} {{lead}}',
+    easing: 'the wind will ease {{rest}} {{lead}}',
   },
   /** In the form that the notes below need. */
   places: {
@@ -36,12 +211,12 @@ export const forecastText = {
     Türi: 'Türi',
   },
   list: '{{others}} and {{last}}',
-  localSky: '{{weather}} in {{places}}.',
-  colder: 'Colder in {{places}}, {{range}}.',
-  warmer: 'Warmer in {{places}}, {{range}}.',
+  localSky: '{{weather}} in {{places}}',
+  colder: 'Colder in {{places}}, {{range}}',
+  warmer: 'Warmer in {{places}}, {{range}}',
   skyAnd: {
-    colder: '{{weather}} in {{places}}, where it will be colder, {{range}}.',
-    warmer: '{{weather}} in {{places}}, where it will be warmer, {{range}}.',
+    colder: '{{weather}} in {{places}}, where it will be colder, {{range}}',
+    warmer: '{{weather}} in {{places}}, where it will be warmer, {{range}}',
   },
-  nothing: 'The agency has given no forecast for this time.',
+  nothing: 'The agency has given no forecast for this time',
 } as const;

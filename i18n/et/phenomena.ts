@@ -10,7 +10,7 @@ export const phenomena: Catalogue['phenomena'] = {
   'Variable clouds': {
     label: 'Vahelduv pilvisus',
     sentence: 'Vahelduva pilvisusega ilm.',
-    local: 'on pilvisus vahelduv',
+    local: 'on vahelduv pilvisus',
   },
   'Cloudy with clear spells': {
     label: 'Pilves selgimistega',
@@ -77,8 +77,8 @@ export const phenomena: Catalogue['phenomena'] = {
   },
   'Moderate snowfall': {
     label: 'Mõõdukas lumesadu',
-    sentence: 'Sajab mõõdukat lund.',
-    local: 'sajab mõõdukat lund',
+    sentence: 'Sajab lund.',
+    local: 'on mõõdukas lumesadu',
   },
   'Heavy snowfall': {
     label: 'Tugev lumesadu',

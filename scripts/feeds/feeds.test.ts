@@ -40,7 +40,14 @@ test('--text prints one paragraph a line', () => {
   );
   const lines = stdout.trimEnd().split('\n');
   expect(lines).toHaveLength(8);
-  expect(lines[0]).toMatch(/^2027-01-08 night: Ясно\. Температура .*км\/ч/);
+  expect(lines[0]).toMatch(/^2027-01-08 night: Ясно\. .*Температура .*км\/ч/);
+});
+
+test('a sentence that could not be read is reported once, apart from the JSON', () => {
+  const reply = forecastXml(now, { forecastText: 'Frogs will croak. West wind 3-8 m/s.' });
+  const { status, stdout, stderr } = feeds('forecast', saved('odd.xml', reply));
+  expect([status, stderr]).toEqual([0, 'unknown sentence: "Frogs will croak."\n']);
+  expect(JSON.parse(stdout)[3]).toMatchObject({ windMinMs: 3, windMaxMs: 8 });
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { hasCaptures, readCapture } from '@/test/captures';
 
 import { parseForecast } from './forecast';
+import { parseWording } from './forecastWording';
 
 const parse = (reply, onUnknown) =>
   parseForecast(reply, { now: Date.parse('2027-01-07T09:42Z'), onUnknown });
@@ -41,6 +42,26 @@ test('the wind sites are joined', () => {
     directions: 'variable',
     maxMs: 4,
   });
+});
+
+test('the prose has the last word on the wind, if it can be read and gives a strength', () => {
+  const speeds = (text) => {
+    const day = night(`${FOG}<text>${text}</text>${wind('West wind', 4, 8, 12)}`);
+    return [day.windMinMs, day.windMaxMs, day.gustMs];
+  };
+  expect(speeds('West wind 5-10, on coast 11-16, in gusts 21 m/s.')).toEqual([5, 10, 21]);
+  expect(speeds('In the west south wind 6-12, in the east 2-7 m/s.')).toEqual([2, 12, undefined]);
+  expect(speeds('West wind 10-5 m/s.')).toEqual([4, 8, 12]);
+  expect(speeds('West wind.')).toEqual([4, 8, 12]);
+});
+
+test("the agency's wording keeps its paragraphs and loses its line wraps", () => {
+  const xml = '<text> Fog &amp;\r\n mist. </text><sea>Gulf.\r\n \r\nBaltic.\n</sea><peipsi/>';
+  const wording = { land: 'Fog & mist.', sea: 'Gulf.\nBaltic.' };
+  expect(night(FOG + xml).nightWording).toEqual(wording);
+  const reply = (text) => `<forecasts>${dated('2027-01-08', text)}</forecasts>`;
+  expect(parseWording(reply(xml), { now: 0 })).toMatchObject([{ nightWording: wording }]);
+  expect(() => parseWording(reply(FOG), { now: 0 })).toThrow('no forecast');
 });
 
 test('empty wind elements are no wind', () => {
@@ -92,22 +113,29 @@ test.each([
   const capture = (name, onUnknown) => parse(readCapture(`forecast/${name}.xml`), onUnknown);
 
   test.each([
-    ['2026-10-03', '2026-10-03', 'Fog 2 13', 'Variable clouds 14 18'],
-    ['2026-10-03', '2026-10-06', 'Moderate rain 8 14', 'Moderate shower 14 17'],
-    ['2024-10-31', '2024-10-31', 'Light shower 0 9', 'Moderate shower 6 11'],
-    ['2024-10-31', '2024-11-02', 'Moderate sleet -2 6', 'Moderate sleet 0 6'],
-    ['2022-09-03', '2022-09-03', 'Light shower 0 12', 'Moderate shower 12 16'],
-    ['2022-09-03', '2022-09-06', 'Variable clouds 2 12', 'Light shower 12 17'],
-    ['2021-01-18', '2021-01-18', 'Light snowfall -11 0', 'Light snowfall -10 2'],
-    ['2021-01-18', '2021-01-20', 'Variable clouds -18 -3', 'Moderate snowfall -12 -1'],
-    ['2020-01-13', '2020-01-13', 'Light shower -2 3', 'Cloudy with clear spells 1 5'],
-  ])('%s on %s', (name, date, byNight, byDay) => {
+    ['2026-10-03', '2026-10-03', 'Fog 2 13', 'Variable clouds 14 18', [1, 8, 9]],
+    ['2026-10-03', '2026-10-06', 'Moderate rain 8 14', 'Moderate shower 14 17', [7, 11, 20]],
+    ['2024-10-31', '2024-10-31', 'Light shower 0 9', 'Moderate shower 6 11', [4, 9, 21]],
+    ['2024-10-31', '2024-11-02', 'Moderate sleet -2 6', 'Moderate sleet 0 6', [3, 11, 23]],
+    ['2022-09-03', '2022-09-03', 'Light shower 0 12', 'Moderate shower 12 16', [1, 8, 11]],
+    [
+      '2022-09-03',
+      '2022-09-06',
+      'Variable clouds 2 12',
+      'Light shower 12 17',
+      [undefined, undefined, undefined],
+    ],
+    ['2021-01-18', '2021-01-18', 'Light snowfall -11 0', 'Light snowfall -10 2', [2, 9, 13]],
+    ['2021-01-18', '2021-01-20', 'Variable clouds -18 -3', 'Moderate snowfall -12 -1', [5, 12, 18]],
+    ['2020-01-13', '2020-01-13', 'Light shower -2 3', 'Cloudy with clear spells 1 5', [4, 11, 18]],
+  ])('%s on %s', (name, date, byNight, byDay, speeds) => {
     const unknown = jest.fn();
     const days = capture(`${name}-eng`, unknown);
     const day = days.find((entry) => entry.date === date);
     expect(days).toHaveLength(4);
     expect(`${day.nightPhenomenon} ${day.nightMinC} ${day.nightMaxC}`).toBe(byNight);
     expect(`${day.dayPhenomenon} ${day.dayMinC} ${day.dayMaxC}`).toBe(byDay);
+    expect([day.windMinMs, day.windMaxMs, day.gustMs]).toEqual(speeds);
     expect(unknown).not.toHaveBeenCalled();
   });
 

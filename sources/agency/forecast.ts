@@ -5,17 +5,19 @@ import {
   PLACES,
   type RegionNote,
 } from '@/weather/forecast';
+import { isSeaside, type Wind, zonesOf } from '@/weather/forecastFacts';
 import { LIMITS } from '@/weather/limits';
 import { fold } from '@/weather/text';
-import { isCalendarDate } from '@/weather/time';
 
-import { FeedError } from '../feedError';
 import { overHttps, type ReadOptions } from '../source';
+import { forecastUrl, readDates } from './forecastFeed';
 import { readInlandWind } from './forecastWind';
+import { fetchWording, readWording } from './forecastWording';
+import { readProse } from './prose';
 import { extremes, readNumber, readPhenomenon } from './values';
-import { childrenNamed, fieldsOf, readRoot, type XmlElement } from './xml';
+import { childrenNamed, fieldsOf, type XmlElement } from './xml';
 
-export const FORECAST_URL = 'https://www.ilmateenistus.ee/ilma_andmed/xml/forecast.php?lang=eng';
+export const FORECAST_URL = forecastUrl('en');
 
 const PLACE_BY_NAME = new Map(PLACES.map((place) => [fold(place), place]));
 
@@ -47,31 +49,51 @@ function readHalfDay(forecast: XmlElement, period: Period, options: ReadOptions)
   const low = readNumber(fields.get('tempmin'), LIMITS.airC);
   const high = readNumber(fields.get('tempmax'), LIMITS.airC);
   const reversed = low !== undefined && high !== undefined && low > high;
+  const range = { minC: reversed ? high : low, maxC: reversed ? low : high };
+  const { wind, details } = readProse(fields.get('text') ?? '', { period, ...range }, options);
   return {
     phenomenon: readPhenomenon(fields, options),
-    minC: reversed ? high : low,
-    maxC: reversed ? low : high,
-    wind: readInlandWind(element, options),
+    ...range,
+    wind: betterWind(wind, readInlandWind(element, options)),
+    details,
     regions: readRegions(element, period, options),
   };
+}
+
+/** The prose covers the whole country, so the wind elements only stand in for figures it lacks. */
+function betterWind(prose: Wind | undefined, inland: Wind | undefined): Wind | undefined {
+  const hasStrength = zonesOf(prose).some(
+    ({ maxMs, gustMs, force }) => (maxMs ?? gustMs ?? force) !== undefined,
+  );
+  return hasStrength ? prose : (inland ?? prose);
 }
 
 function saysAnything({ phenomenon, minC, maxC }: HalfDay): boolean {
   return (phenomenon ?? minC ?? maxC) !== undefined;
 }
 
+/** The lowest and highest general wind, and the highest gust anywhere. */
+function sumUpWind(halves: HalfDay[]): Pick<ForecastDay, 'windMinMs' | 'windMaxMs' | 'gustMs'> {
+  const zones = halves.map(({ wind }) => zonesOf(wind));
+  const general = zones.flatMap((half) =>
+    half.filter((zone, at) => at === 0 || (half[0]?.areas?.length && !isSeaside(zone))),
+  );
+  return {
+    windMinMs: extremes(general.map(({ minMs }) => minMs)).min,
+    windMaxMs: extremes(general.map(({ maxMs }) => maxMs)).max,
+    gustMs: extremes(zones.flat().map(({ gustMs }) => gustMs)).max,
+  };
+}
+
 export function parseForecast(reply: string, options: ReadOptions): ForecastDay[] {
   const received = new Date(options.now).toISOString();
-  const byDate = new Map<string, ForecastDay>();
 
-  for (const forecast of childrenNamed(readRoot(reply, 'forecasts'), 'forecast')) {
-    const date = forecast.attributes.date?.trim() ?? '';
-    if (!isCalendarDate(date) || byDate.has(date)) continue;
+  return readDates(reply, (forecast, date) => {
     const night = readHalfDay(forecast, 'night', options);
     const day = readHalfDay(forecast, 'day', options);
-    if (!saysAnything(night) && !saysAnything(day)) continue;
+    if (!saysAnything(night) && !saysAnything(day)) return undefined;
 
-    byDate.set(date, {
+    return {
       date,
       nightMinC: night.minC,
       nightMaxC: night.maxC,
@@ -79,19 +101,19 @@ export function parseForecast(reply: string, options: ReadOptions): ForecastDay[
       dayMaxC: day.maxC,
       nightPhenomenon: night.phenomenon,
       dayPhenomenon: day.phenomenon,
-      windMinMs: extremes([night.wind?.minMs, day.wind?.minMs]).min,
-      windMaxMs: extremes([night.wind?.maxMs, day.wind?.maxMs]).max,
-      gustMs: extremes([night.wind?.gustMs, day.wind?.gustMs]).max,
+      ...sumUpWind([night, day]),
       nightWind: night.wind,
       dayWind: day.wind,
+      nightDetails: night.details,
+      dayDetails: day.details,
+      ...readWording(forecast),
       regions: [...night.regions, ...day.regions],
       issuedAt: received,
       fetchedAt: received,
-    });
-  }
-
-  if (byDate.size === 0) throw new FeedError('malformed', 'the reply has no forecast for any date');
-  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+    };
+  });
 }
 
-export const forecastSources = { forecast: overHttps(FORECAST_URL, parseForecast) };
+export const forecastSources = {
+  forecast: { ...overHttps(FORECAST_URL, parseForecast), fetchWording },
+};

@@ -1,4 +1,4 @@
-import type { InlandWind } from '@/weather/forecast';
+import type { Wind } from '@/weather/forecastFacts';
 import { LIMITS } from '@/weather/limits';
 import { fold } from '@/weather/text';
 import { alongArc, type CompassPoint } from '@/weather/wind';
@@ -34,7 +34,7 @@ function readDirection(fields: Fields, { onUnknown }: ReadOptions): Direction | 
 export function readInlandWind(
   period: XmlElement | undefined,
   options: ReadOptions,
-): InlandWind | undefined {
+): Wind | undefined {
   const sites = childrenNamed(period, 'wind').map(fieldsOf);
 
   const speeds = (name: string): (number | undefined)[] =>

@@ -1,8 +1,8 @@
 import { plain, reader } from '@/test/wording';
 import { PHENOMENA } from '@/weather/phenomena';
 
-import { writeHeadline, writeParagraph } from './forecastWriter';
-import { LANGUAGES } from './languages';
+import { LANGUAGES } from '../languages';
+import { writeHeadline, writeOutlook, writeParagraph } from '.';
 
 const write = (language, facts, units) =>
   plain(writeParagraph(reader(language, units), { regions: [], ...facts }));
@@ -37,6 +37,10 @@ test.each([
   expect(write(language, SNOWY)).toBe(text);
 });
 
+test('the outlook is the paragraph without its regional notes', () => {
+  expect(plain(writeOutlook(reader('en'), SNOWY))).toBe(write('en', { ...SNOWY, regions: [] }));
+});
+
 test("wind is in the reader's unit", () => {
   expect(write('ru', SNOWY, { windUnit: 'kmh' })).toContain('14–36 км/ч, порывы до 54 км/ч.');
 });
@@ -55,7 +59,7 @@ test.each([
     'Вдали от моря ветер переменных направлений, до 4 м/с.',
   ],
   ['en', { directions: [], minMs: 5, maxMs: 12, gustMs: 11 }, 'Inland, wind 5–12 m/s.'],
-  ['en', { directions: [], gustMs: 14 }, 'Inland, gusts up to 14 m/s.'],
+  ['en', { directions: [], gustMs: 14 }, 'Gusts up to 14 m/s inland.'],
 ])('%s wind %j', (language, wind, text) => {
   expect(write(language, { wind })).toBe(text);
 });
@@ -90,12 +94,15 @@ test('one end of a range is not passed off as the whole', () => {
   expect([{ maxC: 6 }, {}].map(writeHeadline)).toEqual(['—…6°', '—']);
 });
 
+const SYNONYMS = ['Cloudy,Overcast', 'Blowing snow,Snowstorm'];
+
 test.each(LANGUAGES)('%s has whole sentences for every pair of phenomena', (language) => {
   for (const phenomenon of PHENOMENA) {
     for (const local of PHENOMENA) {
       const text = write(language, { phenomenon, regions: [{ place: 'Türi', phenomenon: local }] });
       const sentences = text.split(/(?<=\.) /);
-      expect(sentences).toHaveLength(local === phenomenon ? 1 : 2);
+      const same = local === phenomenon || SYNONYMS.includes(`${[local, phenomenon].sort()}`);
+      expect(sentences).toHaveLength(same ? 1 : 2);
       for (const sentence of sentences) {
         expect(sentence).toMatch(
           language === 'ru' ? /^[А-Я][А-яё ,]+\.$/ : /^\p{Lu}[\p{Script=Latin} ,]+\.$/u,
