@@ -11,6 +11,7 @@ import { formatDayName, formatMoment, weekdayOf } from '@/i18n/dates';
 import { daysAhead, type ForecastDay, halfDay } from '@/weather/forecast';
 
 import { NextHours } from '../hourly/NextHours';
+import { AgencyWording } from './AgencyWording';
 import { HalfDaySection } from './HalfDaySection';
 
 function Days({ feed }: { feed: Feed<ForecastDay> }): ReactNode {
@@ -46,6 +47,7 @@ function Days({ feed }: { feed: Feed<ForecastDay> }): ReactNode {
           credit={`${t('common.agency')} · ${formatMoment(locale, 'received', day.issuedAt, now)}`}
         />
       )}
+      {day && <AgencyWording day={day} />}
     </>
   );
 }

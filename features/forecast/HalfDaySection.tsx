@@ -10,15 +10,12 @@ import { writeHeadline, writeParagraph } from '@/i18n/forecastWriter';
 import { MISSING } from '@/i18n/numbers';
 import type { HalfDay, Period } from '@/weather/forecast';
 
-import { Figure } from './Figure';
+import { Prose } from './Prose';
 
 const HEADLINE_SIZE = 40;
 const ICON_EMS = 1.4;
 /** The icon and the widest range, "−28…−20°". */
 const WIDTH_EMS = ICON_EMS + 5.3;
-
-/** Splitting on it leaves the figures, each with its unit, at the odd places. */
-const FIGURE = /([−+]?\d[^ ]*)/;
 
 interface Props {
   period: Period;
@@ -48,11 +45,7 @@ export function HalfDaySection({ period, label, facts }: Props): ReactNode {
         )}
         <Display size={size}>{facts ? writeHeadline(facts) : MISSING}</Display>
       </View>
-      <Text testID={`${period}-paragraph`} selectable>
-        {paragraph
-          .split(FIGURE)
-          .map((part, at) => (at % 2 ? <Figure key={at} text={part} /> : part))}
-      </Text>
+      <Prose testID={`${period}-paragraph`} text={paragraph} language={locale.language} />
       {/* Silence about the wind would read as calm. */}
       {facts && !facts.wind && (
         <Text size="label" tone="muted" style={styles.note}>

@@ -13,4 +13,18 @@ export const forecast = {
     sun: 'Overnight into Sunday',
   },
   anyNight: 'Overnight',
+  wording: {
+    title: "Agency's own wording",
+    sea: 'At sea',
+    peipsi: { night: 'Lake Peipsi overnight', day: 'Lake Peipsi by day' },
+    failed: "The agency's text in your language could not be loaded.",
+    offline: "You are offline. The agency's text in your language needs a connection.",
+    absent: 'The agency has no text for this day.',
+    saved: 'Saved text · {{received}}',
+    in: {
+      en: '{{label}} · in English',
+      et: '{{label}} · in Estonian',
+      ru: '{{label}} · in Russian',
+    },
+  },
 } as const;

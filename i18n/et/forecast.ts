@@ -13,4 +13,18 @@ export const forecast = {
     sun: 'Ööl vastu pühapäeva',
   },
   anyNight: 'Öösel',
+  wording: {
+    title: 'Agentuuri sõnastuses',
+    sea: 'Merel',
+    peipsi: { night: 'Peipsi järvel öösel', day: 'Peipsi järvel päeval' },
+    failed: 'Agentuuri eestikeelset teksti ei õnnestunud laadida.',
+    offline: 'Võrguühendust pole. Agentuuri eestikeelse teksti laadimiseks on vaja internetti.',
+    absent: 'Selle päeva kohta agentuuril teksti ei ole.',
+    saved: 'Salvestatud tekst · {{received}}',
+    in: {
+      en: '{{label}} · inglise keeles',
+      et: '{{label}} · eesti keeles',
+      ru: '{{label}} · vene keeles',
+    },
+  },
 };
