@@ -37,7 +37,7 @@ export function readMeasurements(reply: string, options: ReadOptions): StationMe
   const list = parseJson(v.array(v.unknown()), reply, what);
   const rows = validRows(RowSchema, list);
   if (rows.length === 0 && list.length > 0) {
-    throw new FeedError('malformed', `the reply is not ${what}`);
+    throw new FeedError('malformed', `the reply is not ${what} with stations and valid times`);
   }
   // Averaged replies have these, along with zeros as padding and gases in another unit.
   if (rows.some((row) => row.id === null)) options.onUnknown?.('row id', 'null');

@@ -58,6 +58,8 @@ export function parseRoadReadings(reply: string, options: ReadOptions): RoadRead
     }
   }
 
-  if (byStation.size === 0) throw new FeedError('malformed', 'the reply has no road readings');
+  if (byStation.size === 0) {
+    throw new FeedError('malformed', 'the reply has no road reading with a name and a valid time');
+  }
   return [...byStation.values()];
 }
