@@ -17,22 +17,23 @@ async function pass({ clock, read, openNotifier }: AlertMeans, mode: Pass): Prom
   const notifier = await openNotifier();
   const situation = { ...read(), now: clock(), sent: notifier.sent() };
   const rules = enabledRules(situation.settings);
-  const due = rules.flatMap((rule) => rule.due(situation));
+  const due = mode === 'sendAndBook' ? rules.flatMap((rule) => rule.due(situation)) : [];
   const fallbacks = rules.flatMap((rule) => rule.fallbacks?.(situation) ?? []);
   const notes: AlertNote[] = [];
 
-  for (const { kind, key, title, body, level } of mode === 'sendAndBook' ? due : []) {
+  for (const { kind, key, title, body, level } of due) {
     if (notifier.hasSent(kind, key)) continue;
     notes.push({ kind, outcome: await notifier.schedule(kind, key, title, body, level) });
   }
-  // What is due but has not gone out keeps its booking.
+  // What could not be sent keeps its booking.
   await notifier.cancelAllBut([...due, ...fallbacks]);
   for (const booking of fallbacks) {
     const { kind, key, at } = booking;
     if (notifier.hasSent(kind, key)) continue;
     const outcome = await notifier.book(booking);
-    const bookedFor = outcome === 'booked' ? new Date(at).toISOString() : undefined;
-    notes.push({ kind, outcome, bookedFor });
+    const noted = notes.some((note) => note.kind === kind && note.outcome === outcome);
+    if (outcome === 'booked') notes.push({ kind, outcome, bookedFor: new Date(at).toISOString() });
+    else if (!noted) notes.push({ kind, outcome });
   }
   return notes;
 }

@@ -141,6 +141,21 @@ test('a change of settings moves, rewords or cancels the booking, with no reques
   expect(phone.requests).toEqual([]);
 });
 
+test('a time moved into the past cancels the booking, and the next run sends the summary', async () => {
+  const phone = await booked();
+  phone.waitUntil(at('01-07 06:00'));
+  await phone.change({ morningTime: '05:00' });
+  await phone.run('01-07 08:00');
+  expect(phone.arrived).toEqual(['morning 08:00']);
+});
+
+test('a blocked summary is noted once, with its bookings', async () => {
+  const phone = new TestPhone({ morningOn: true });
+  phone.notifications.granted = false;
+  const { note } = await phone.run('01-07 07:10');
+  expect(note.alerts).toEqual([{ kind: 'morning', outcome: 'blocked' }]);
+});
+
 test('on a day with no run, the booked alerts still arrive', async () => {
   const phone = new TestPhone({ morningOn: true, frostOn: true }, { nightMinC: -1 });
   await phone.run('05-15 02:00');

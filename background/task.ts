@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import {
   BackgroundTaskResult,
   BackgroundTaskStatus,
@@ -14,6 +15,7 @@ const INTERVAL_MINUTES = 30;
 
 /** For the entry file: when the system starts the app for the task, no route is loaded. */
 export function defineRefreshTask(): void {
+  if (isRunningInExpoGo()) return;
   defineTask(TASK, async () => {
     const { result } = await refresh('system');
     return result === 'error' ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;

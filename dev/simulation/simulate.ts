@@ -194,7 +194,7 @@ class Simulation {
       for (const feed of FEEDS) if (this.sometimes(0.006, 'outages')) ends[feed] = after(60);
       notifications.granted = slot >= ends.denial;
 
-      // Dismissed at that moment, a notification leaves no trace anywhere: see the docs' limits.
+      // Not after a kill: that is the one known repeat, which docs/notifications.md describes.
       if (!this.inDoubt && chance.happens(0.5)) notifications.shown.clear();
       if (this.sometimes(0.2, 'restarts')) phone.kill();
       if (this.sometimes(0.02, 'changes of settings')) await this.changeSettings();
