@@ -9,7 +9,7 @@ type Held = Notice & { at?: number };
 const KEY = 'preview.tray';
 
 const STYLE = `
-  #tray { position: fixed; right: 0; bottom: 0; width: min(100%, 400px); max-height: 50%; overflow: auto }
+  #tray { position: fixed; right: 0; bottom: 60px; width: min(100%, 400px); max-height: 40%; overflow: auto }
   #tray article { display: flex; align-items: start; margin: 8px; border: 2px solid #000; background: #fff }
   #tray button { all: unset; padding: 12px 16px; font: 15px/1.35 system-ui; color: #000; cursor: pointer }
   #tray button:first-child { flex: 1; white-space: pre-line; overflow-wrap: anywhere }

@@ -30,7 +30,7 @@ test('one note is worded in the language of the moment', () => {
     'Not updated: warnings (server error 429).',
     'Sent: warning ×2.',
     'Scheduled: morning summary (Fri 8 Jan, 07:30).',
-    'Unfamiliar road condition: “$t(common.back) {{word}}”.',
+    'Unconfirmed code from the road station: “$t(common.back) {{word}}”.',
   ]);
   expect(wordsIn('ru')[0]).toBe('Обновлено: прогноз, дороги.');
 });

@@ -47,7 +47,7 @@ export const workLog = {
     refused: 'Not accepted by the system: {{list}}.',
     unrecorded: 'Held back by a storage error: {{list}}.',
   },
-  unknownRoadWord: 'Unfamiliar road condition: “{{word}}”.',
+  unknownRoadWord: 'Unconfirmed code from the road station: “{{word}}”.',
   faults: {
     settings: 'Your settings could not be read.',
     alerts: 'Alerts could not be checked.',

@@ -47,7 +47,7 @@ export const workLog = {
     refused: 'Süsteem ei võtnud vastu: {{list}}.',
     unrecorded: 'Salvestusvea tõttu ootel: {{list}}.',
   },
-  unknownRoadWord: 'Tundmatu teeseisund: „{{word}}“.',
+  unknownRoadWord: 'Teeilmajaama kinnitamata kood: „{{word}}“.',
   faults: {
     settings: 'Seadeid ei õnnestunud lugeda.',
     alerts: 'Teavitusi ei õnnestunud kontrollida.',

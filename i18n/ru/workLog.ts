@@ -47,7 +47,7 @@ export const workLog = {
     refused: 'Не принято системой: {{list}}.',
     unrecorded: 'Отложено из-за ошибки хранилища: {{list}}.',
   },
-  unknownRoadWord: 'Незнакомое состояние дороги: «{{word}}».',
+  unknownRoadWord: 'Непроверенный код дорожной станции: «{{word}}».',
   faults: {
     settings: 'Не удалось прочитать настройки.',
     alerts: 'Не удалось проверить уведомления.',
