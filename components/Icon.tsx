@@ -1,65 +1,41 @@
-import air from '@material-design-icons/svg/filled/air.svg';
-import back from '@material-design-icons/svg/filled/arrow_back_ios_new.svg';
-import bin from '@material-design-icons/svg/filled/delete.svg';
-import car from '@material-design-icons/svg/filled/directions_car.svg';
-import check from '@material-design-icons/svg/filled/check.svg';
-import close from '@material-design-icons/svg/filled/close.svg';
-import down from '@material-design-icons/svg/filled/arrow_downward.svg';
-import external from '@material-design-icons/svg/filled/north_east.svg';
-import fold from '@material-design-icons/svg/filled/expand_less.svg';
-import forward from '@material-design-icons/svg/filled/arrow_forward.svg';
-import handle from '@material-design-icons/svg/filled/drag_handle.svg';
-import lines from '@material-design-icons/svg/filled/subject.svg';
-import locate from '@material-design-icons/svg/filled/near_me.svg';
-import map from '@material-design-icons/svg/filled/map.svg';
-import minus from '@material-design-icons/svg/filled/remove.svg';
-import noPicture from '@material-design-icons/svg/filled/no_photography.svg';
-import place from '@material-design-icons/svg/filled/place.svg';
-import plus from '@material-design-icons/svg/filled/add.svg';
-import refresh from '@material-design-icons/svg/filled/refresh.svg';
-import run from '@material-design-icons/svg/filled/play_arrow.svg';
-import search from '@material-design-icons/svg/filled/search.svg';
-import settings from '@material-design-icons/svg/filled/settings.svg';
-import star from '@material-design-icons/svg/filled/star_border.svg';
-import starred from '@material-design-icons/svg/filled/star.svg';
-import unfold from '@material-design-icons/svg/filled/expand_more.svg';
-import up from '@material-design-icons/svg/filled/arrow_upward.svg';
-import warning from '@material-design-icons/svg/filled/warning.svg';
 import type { FC, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SvgProps } from 'react-native-svg';
 
 import { type Tone, useTheme } from './theme';
 
+/** An SVG file, evaluated when it is first drawn. */
+export type LazyDrawing = () => { default: FC<SvgProps> };
+
 const ICONS = {
-  air,
-  back,
-  bin,
-  car,
-  check,
-  close,
-  down,
-  external,
-  fold,
-  forward,
-  handle,
-  lines,
-  locate,
-  map,
-  minus,
-  noPicture,
-  place,
-  plus,
-  refresh,
-  run,
-  search,
-  settings,
-  star,
-  starred,
-  unfold,
-  up,
-  warning,
-};
+  air: () => require('@material-design-icons/svg/filled/air.svg'),
+  back: () => require('@material-design-icons/svg/filled/arrow_back_ios_new.svg'),
+  bin: () => require('@material-design-icons/svg/filled/delete.svg'),
+  car: () => require('@material-design-icons/svg/filled/directions_car.svg'),
+  check: () => require('@material-design-icons/svg/filled/check.svg'),
+  close: () => require('@material-design-icons/svg/filled/close.svg'),
+  down: () => require('@material-design-icons/svg/filled/arrow_downward.svg'),
+  external: () => require('@material-design-icons/svg/filled/north_east.svg'),
+  fold: () => require('@material-design-icons/svg/filled/expand_less.svg'),
+  forward: () => require('@material-design-icons/svg/filled/arrow_forward.svg'),
+  handle: () => require('@material-design-icons/svg/filled/drag_handle.svg'),
+  lines: () => require('@material-design-icons/svg/filled/subject.svg'),
+  locate: () => require('@material-design-icons/svg/filled/near_me.svg'),
+  map: () => require('@material-design-icons/svg/filled/map.svg'),
+  minus: () => require('@material-design-icons/svg/filled/remove.svg'),
+  noPicture: () => require('@material-design-icons/svg/filled/no_photography.svg'),
+  place: () => require('@material-design-icons/svg/filled/place.svg'),
+  plus: () => require('@material-design-icons/svg/filled/add.svg'),
+  refresh: () => require('@material-design-icons/svg/filled/refresh.svg'),
+  run: () => require('@material-design-icons/svg/filled/play_arrow.svg'),
+  search: () => require('@material-design-icons/svg/filled/search.svg'),
+  settings: () => require('@material-design-icons/svg/filled/settings.svg'),
+  star: () => require('@material-design-icons/svg/filled/star_border.svg'),
+  starred: () => require('@material-design-icons/svg/filled/star.svg'),
+  unfold: () => require('@material-design-icons/svg/filled/expand_more.svg'),
+  up: () => require('@material-design-icons/svg/filled/arrow_upward.svg'),
+  warning: () => require('@material-design-icons/svg/filled/warning.svg'),
+} satisfies Record<string, LazyDrawing>;
 
 export type IconName = keyof typeof ICONS;
 
@@ -83,5 +59,5 @@ export function Glyph({
 }
 
 export function Icon({ name, ...look }: Look & { name: IconName }): ReactNode {
-  return <Glyph Drawing={ICONS[name]} {...look} />;
+  return <Glyph Drawing={ICONS[name]().default} {...look} />;
 }

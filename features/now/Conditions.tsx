@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { TextButton } from '@/components/buttons';
 import { FeedFailure, FeedFooter, FeedScroll } from '@/components/feedStates';
-import { Text } from '@/components/Text';
-import { useTheme } from '@/components/theme';
+import { MeasuredAt } from '@/components/MeasuredAt';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import type { Feed } from '@/hooks/useFeed';
 import { useLocale } from '@/hooks/useLocale';
 import { useMinute } from '@/hooks/useMinute';
-import { formatAge, formatMoment } from '@/i18n/dates';
 import { stationName } from '@/i18n/names';
-import { formatQuantity, unbroken } from '@/i18n/numbers';
+import { formatQuantity } from '@/i18n/numbers';
 import { distanceKm } from '@/weather/geo';
 import { hasReadings, type Observation } from '@/weather/observation';
 import { fullerNeighbour, type Station } from '@/weather/stations';
@@ -55,7 +54,7 @@ export function Conditions({
   const locale = useLocale();
   const { t } = locale;
   const now = useMinute();
-  const { stacked } = useTheme();
+  const started = useAfterFirstFrame();
 
   if (feed.failed) {
     return (
@@ -67,27 +66,30 @@ export function Conditions({
 
   const observation = feed.rows?.find((row) => row.stationId === station.id && hasReadings(row));
   const measuredAt = observation?.measuredAt;
-  const age = measuredAt && formatAge(locale, measuredAt, now);
 
   return (
     <FeedScroll feed={feed}>
-      <Text size="label" tone="muted" centred>
-        {measuredAt && age
-          ? `${formatMoment(locale, 'measured', measuredAt, now)} · ${stacked ? age : unbroken(age)}`
-          : t(feed.rows ? 'now.silent' : 'common.loading')}
-      </Text>
+      <MeasuredAt
+        estimated
+        instant={measuredAt}
+        otherwise={t(feed.rows ? 'now.silent' : 'common.loading')}
+      />
       <Hero
         readings={observation ?? {}}
         night={!isDaylight(measuredAt ? Date.parse(measuredAt) : now, station)}
       />
       <PairGrid pairs={conditionPairs(locale, observation ?? {})} />
       <WarningLine county={station.county} />
-      <FullerNeighbour station={station} />
-      {observation?.tempC !== undefined && (
-        <Comparisons station={station} observation={observation} />
+      {started && (
+        <>
+          <FullerNeighbour station={station} />
+          {observation?.tempC !== undefined && (
+            <Comparisons station={station} observation={observation} />
+          )}
+          <PairGrid spread pairs={sunPairs(locale, sunDay(inTallinn(now).date, station))} />
+          <FeedFooter feed={feed} credit={t('common.agency')} />
+        </>
       )}
-      <PairGrid spread pairs={sunPairs(locale, sunDay(inTallinn(now).date, station))} />
-      <FeedFooter feed={feed} credit={t('common.agency')} />
     </FeedScroll>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as Span, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Display, useDisplaySize } from '@/components/Display';
+import { Degrees } from '@/components/Degrees';
+import { useDisplaySize } from '@/components/Display';
 import { Text } from '@/components/Text';
-import { FONT, HERO_SIZE, useTheme } from '@/components/theme';
+import { HERO_SIZE, useTheme } from '@/components/theme';
 import { WeatherIcon } from '@/components/WeatherIcon';
 import { useLocale } from '@/hooks/useLocale';
-import { formatTemperature, formatTenths, MISSING, unbroken } from '@/i18n/numbers';
+import { formatTemperature, formatTenths, unbroken } from '@/i18n/numbers';
 import { feelsLike } from '@/weather/feelsLike';
 import type { Readings } from '@/weather/observation';
 
@@ -32,17 +33,7 @@ export function Hero({ readings, night }: { readings: Readings; night: boolean }
         style={styles.row}
       >
         {phenomenon && <WeatherIcon phenomenon={phenomenon} night={night} size={size * ICON_EMS} />}
-        {figure ? (
-          <Display size={size}>
-            {figure.slice(0, -2)}
-            <Span allowFontScaling={false} style={{ fontFamily: FONT, fontSize: size / 2 }}>
-              {figure.slice(-2)}
-            </Span>
-            °
-          </Display>
-        ) : (
-          <Display size={size}>{MISSING}</Display>
-        )}
+        <Degrees figure={figure} size={size} />
       </View>
       <Text centred>{phenomenon ? `${t(`phenomena.${phenomenon}.label`)}. ${feels}` : feels}</Text>
     </>

@@ -10,6 +10,7 @@ import {
 import { Dots } from '@/components/Dots';
 import { Tap } from '@/components/Tap';
 import { useTheme } from '@/components/theme';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { followSwipe, showFavourite, useJumps } from '@/hooks/useFavourites';
 import { useLocale } from '@/hooks/useLocale';
 import type { Station } from '@/weather/stations';
@@ -42,7 +43,7 @@ function Pages({ stations, index, renderPage }: Props): ReactNode {
   const width = useTheme().columnWidth;
   const scroller = useRef<ScrollView>(null);
   const [start] = useState({ x: index * width, y: 0 });
-  const settledIndex = useDeferredValue(index, -Infinity);
+  const settledIndex = useDeferredValue(useAfterFirstFrame() ? index : -Infinity, -Infinity);
 
   function follow({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     // A hidden or resizing pager also scrolls, and that is not the user turning a page.
