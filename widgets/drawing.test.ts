@@ -39,10 +39,20 @@ test.each(KINDS)('the fullest %s widget fits its height at every size', (kind) =
 test('a long forecast loses whole sentences, which a screen reader still hears', () => {
   const snapshot = writeSnapshot(CHOICES, USUAL, NOW);
   const sentence = 'Sleet and rain will spread from the islands to the east.';
-  snapshot.content.forecast.periods[0].outlook = `${sentence} ${sentence} ${sentence} Fog.`;
+  const outlook = `${sentence} ${sentence} ${sentence} Fog.`;
+  Object.assign(snapshot.content.forecast.periods[0], { outlook, shortOutlook: outlook });
   const { parts, spoken } = drawingAt(snapshot, 'large', NOW, 1);
   expect(parts.find(({ is }) => is === 'text').text).toBe(`${sentence} ${sentence}`);
   expect(spoken).toContain('Fog.');
+});
+
+test('a forecast with no room for both keeps its hazards and drops its wind', () => {
+  const mentions = [{ kind: 'blizzard', extent: 'many' }, { kind: 'glaze' }, { kind: 'slippery' }];
+  const forecast = [{ ...LONGEST.forecast[0], nightDetails: { mentions, temperatures: [] } }];
+  const { parts } = drawingAt(writeSnapshot(CHOICES, { ...USUAL, forecast }, NOW), 'large', NOW, 1);
+  const { text } = parts.find(({ is }) => is === 'text');
+  expect(text).toContain('slippery');
+  expect(text).not.toContain('wind');
 });
 
 test.each([

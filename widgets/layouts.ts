@@ -84,8 +84,10 @@ function nowAndNext(shown: Shown, height: number | 'free'): Part {
 }
 
 /** As many whole sentences as there is room for. A tap opens the rest. */
-function outlook(words: string, mostLines: number): Part {
-  const end = `${words} `.lastIndexOf('. ', mostLines * FULL_LINE);
+function sentences({ outlook, shortOutlook }: PeriodWords, mostLines: number): Part {
+  const room = mostLines * FULL_LINE;
+  const words = outlook.length <= room ? outlook : shortOutlook;
+  const end = `${words} `.lastIndexOf('. ', room);
   const kept = words.slice(0, end + 1);
   return text(kept, PROSE, { lines: Math.min(Math.ceil(kept.length / LONG_LINE), mostLines) });
 }
@@ -117,7 +119,7 @@ function notice({ level, title, detail: when }: Notice): Part {
 function large(shown: Shown): Part[] {
   const { periods, days } = shown.forecast;
   const below = [
-    periods[0] && outlook(periods[0].outlook, shown.warning ? 4 : 6),
+    periods[0] && sentences(periods[0], shown.warning ? 4 : 6),
     days[0] && row(58, days.slice(0, 4).map(day)),
     shown.warning && notice(shown.warning),
   ];

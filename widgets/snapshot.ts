@@ -31,6 +31,8 @@ const PeriodSchema = v.object({
   glyph,
   range: words,
   outlook: words,
+  /** Without the wind, which would crowd out the hazards that follow it. */
+  shortOutlook: words,
   spoken: words,
 });
 

@@ -69,7 +69,9 @@ test('each widget shows its content and opens its screen', async () => {
   const wide = [...small, 'Wind, south-west', '5 m/s, gusts 9', 'Night', '−7…+1°', 'Fri', '−2…+2°'];
   const large = [
     ...wide,
-    expect.stringMatching(/^Overnight into Friday\. Light snow\. .*westerly wind 4–10 m\/s\.$/),
+    expect.stringMatching(
+      /^Overnight into Friday\. Light snow in places\. South-west\w* wind 4–10 m\/s\.$/,
+    ),
     ...'Fri 2° −7° Sat 4° −1° Sun 1° −4° Mon −2° −9°'.split(' '),
     'Glazed ice, level 1',
     'Harju County · until Thu 7 Jan, 21:00',

@@ -70,12 +70,7 @@ const HARD_SCENES: Scene[] = [
     ['old', LONGEST, { language, theme: 'light', windUnit: 'kmh' }, 76],
   ]),
   ['partial', PARTIAL, { language: 'ru', theme: 'dark' }],
-  [
-    'only an old forecast',
-    { ...ABSENT, forecast: USUAL.forecast },
-    { language: 'ru', theme: 'light' },
-    18,
-  ],
+  ['old forecast', { ...ABSENT, forecast: USUAL.forecast }, { language: 'ru', theme: 'light' }, 18],
   ['no data', ABSENT, { language: 'et', theme: 'dark' }],
   ['before onboarding', undefined, { language: 'ru', theme: 'light' }],
 ];

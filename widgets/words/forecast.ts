@@ -2,7 +2,7 @@ import type { Locale } from '@/i18n';
 import { formatDate, weekdayOf } from '@/i18n/dates';
 import { writeHeadline, writeOutlook } from '@/i18n/forecastWriter';
 import { formatTemperature } from '@/i18n/numbers';
-import { type ForecastDay, halfDay, type Period, PERIODS } from '@/weather/forecast';
+import { type ForecastDay, type HalfDay, halfDay, type Period, PERIODS } from '@/weather/forecast';
 import { fromTallinn } from '@/weather/time';
 
 import { skyGlyph } from '../glyphs';
@@ -18,21 +18,28 @@ function weekday({ t }: Locale, date: string): string {
   return t(`weekdays.${weekdayOf(date)}`).replace(/^./, (first) => first.toUpperCase());
 }
 
+/** The range stands just above the text, which repeats it only for want of a sky. */
+function withoutRange(facts: HalfDay): HalfDay {
+  const details = facts.details && { ...facts.details, temperatures: [] };
+  return facts.phenomenon ? { ...facts, minC: undefined, maxC: undefined, details } : facts;
+}
+
 function writePeriod(locale: Locale, day: ForecastDay, period: Period): PeriodWords {
   const { t } = locale;
   const facts = halfDay(day, period);
   const night = period === 'night';
   const title = t(`${night ? 'forecast.night' : 'widgets.daytime'}.${weekdayOf(day.date)}`);
   const range = writeHeadline(facts);
-  // The range stands just above the text, which repeats it only for want of a sky.
-  const told = facts.phenomenon ? { ...facts, minC: undefined, maxC: undefined } : facts;
+  // A word joiner keeps "4–10 m/s" on one line.
+  const tell = (told: HalfDay): string =>
+    `${title}. ${writeOutlook(locale, told)}`.replace(/[–…/]/g, '$&\u2060');
   return {
     endsAt: fromTallinn(day.date, ENDS[period]),
     name: night ? t('widgets.night') : weekday(locale, day.date),
     glyph: skyGlyph(facts.phenomenon, night),
     range,
-    // A word joiner keeps "4–10 m/s" on one line.
-    outlook: `${title}. ${writeOutlook(locale, told)}`.replace(/[–…/]/g, '$&\u2060'),
+    outlook: tell(withoutRange(facts)),
+    shortOutlook: tell({ ...withoutRange(facts), wind: undefined }),
     spoken: aloud(
       locale,
       title,
