@@ -1,1 +1,1 @@
-module.exports = 'Svg';
+module.exports = { __esModule: true, default: 'Svg' };
