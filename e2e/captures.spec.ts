@@ -89,7 +89,7 @@ for (const name of hasCaptures
       const tabs = page.getByRole('tablist').first().getByRole('tab');
       await expect(tabs).toHaveCount(lines.length / 2);
       for (const [index, line] of lines.entries()) {
-        const [, period, text] = line.match(/^\S+ (night|day): (\p{Lu}.+\. \p{Lu}.+°\..*)$/u);
+        const [, period, text] = line.match(/^\S+ (night|day): (\p{Lu}.+\. \p{Lu}.+°.*\.)$/u);
         await tabs.nth(Math.floor(index / 2)).click();
         await expect(page.getByTestId(`${period}-paragraph`)).toHaveText(text);
       }

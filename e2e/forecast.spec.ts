@@ -1,4 +1,7 @@
+import { setTextScale } from '@/dev/browser';
+
 import { expect, test } from './app';
+import { expectAccessible, expectSound } from './layout';
 
 const dayTabs = (app) => app.role('tablist', 'Forecast').getByRole('tab');
 
@@ -119,4 +122,14 @@ test('offline, a wording that was never fetched says why it is in English', asyn
   await app.press('Agentuuri sõnastuses');
   await expect(app.text(/on vaja internetti/)).toBeVisible();
   await expect(app.role('heading', 'Päeval · inglise keeles')).toBeVisible();
+});
+
+test('the unfolded wording fits 320 px at 200% text', { tag: '@layout' }, async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 9000 });
+  await setTextScale(page, 2);
+  await app.open('/forecast', { settings: { language: 'ru', windUnit: 'kmh' } });
+  await app.press('Текст агентства');
+  await expect(app.role('heading', 'На море')).toBeVisible();
+  await expectSound(page, 'wording');
+  await expectAccessible(page, 'wording');
 });

@@ -103,6 +103,9 @@ function nameFalls(code: (typeof CODES)[Phenomenon], mentions: Mention[]): Spell
   // The prose has then said itself where it is heavy and where it is not.
   if (falls.some(({ kind }) => kind === HEAVY[code.kind])) return falls;
   if (own) return falls.map((fall) => (fall === own ? { ...own, names } : fall));
+  // The feed has no codes for these, and calls them rain.
+  const exact = falls.some(({ kind }) => kind === 'drizzle' || kind === 'freezingRain');
+  if (exact && code.kind === 'rain') return falls;
   return [
     { ...(mentions.find(({ kind }) => kind === 'precipitation') ?? falls[0]), names },
     ...falls,

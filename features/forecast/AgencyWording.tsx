@@ -35,7 +35,7 @@ function Passages({ wording, asked }: { wording: Wording; asked: Language }): Re
       <SectionLabel>{label}</SectionLabel>
       <View style={styles.paragraphs}>
         {paragraphs.map((paragraph, at) => (
-          <Prose key={at} text={paragraph} language={language} size="label" />
+          <Prose key={at} text={paragraph} language={language} />
         ))}
       </View>
     </Fragment>

@@ -52,7 +52,7 @@ export const forecastText = {
   figure: '{{value}} {{rest}} {{lead}}',
   upTo: 'up to {{value}}',
   atLeast: 'at least {{value}}',
-  /** In Estonian they are partitive, and in Russian all masculine, as `spell` needs. */
+  /** In Estonian they are partitive, and in Russian masculine wherever one can stand alone. */
   falls: {
     lightRain: 'light rain',
     rain: 'rain',
@@ -61,6 +61,7 @@ export const forecastText = {
     showers: 'showers',
     heavyShowers: 'heavy showers',
     drizzle: 'drizzle',
+    drizzleInList: 'drizzle',
     freezingRain: 'freezing rain',
     lightSleet: 'light sleet',
     sleet: 'sleet',

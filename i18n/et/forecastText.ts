@@ -58,6 +58,7 @@ export const forecastText: Catalogue['forecastText'] = {
     showers: 'hoovihma',
     heavyShowers: 'tugevat hoovihma',
     drizzle: 'uduvihma',
+    drizzleInList: 'uduvihma',
     freezingRain: 'jäävihma',
     lightSleet: 'vähest lörtsi',
     sleet: 'lörtsi',

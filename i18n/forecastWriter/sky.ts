@@ -26,7 +26,11 @@ export function writeOccurrence(locale: Locale, occurrence: Occurrence): string 
 
 /** With `main`, the spell is added to that sentence. */
 function writeSpell(locale: Locale, spell: Spell, main = ''): string {
-  const names = spell.names.map((name) => locale.t(`forecastText.falls.${name}`));
+  const names = spell.names.map((name) =>
+    locale.t(
+      `forecastText.falls.${name === 'drizzle' && spell.names.length > 1 ? 'drizzleInList' : name}`,
+    ),
+  );
   const form = `${names.length > 1 ? 'several' : 'one'}${main ? 'More' : ''}` as const;
   return locale.t(`forecastText.spell.${form}.${certainty(spell)}`, {
     main,
@@ -42,13 +46,13 @@ function joinSpells(locale: Locale, first: Spell, second: Spell, main: string): 
   const heavier = Object.entries(HEAVY).some(
     ([plain, heavy]) => `${first.names}` === plain && `${second.names}` === heavy,
   );
-  if (heavier && isLimited(second)) {
+  if (!isLimited(second) && !second.possible) return undefined;
+  if (heavier) {
     return locale.t(`forecastText.spell.heavier.${certainty(second)}`, {
       main,
       ...writeScope(locale, second),
     });
   }
-  if (!isLimited(second) && !second.possible) return undefined;
   const extent = second.extent === first.extent ? undefined : second.extent;
   return writeSpell(locale, { ...second, extent }, main);
 }
@@ -68,12 +72,13 @@ function writeFalls(locale: Locale, { opening, spells: [first, ...others] }: Sky
   ];
 }
 
-/** Thunder or hail that keeps to the last spell's places and time shares its sentence. */
+/** Thunder or hail that keeps to a lone spell's places and time shares its sentence. */
 function writePrecipitation(locale: Locale, sky: Sky): Draft[] {
   const { t } = locale;
   const falls = writeFalls(locale, sky);
   const storms = sky.storm.map((occurrence) => writeOccurrence(locale, occurrence));
-  const [spell, storm] = [sky.spells.at(-1), sky.storm[0]];
+  const spell = sky.spells.length === 1 && !sky.opening && sky.spells[0];
+  const [storm] = sky.storm;
   const kind = STORMS.find((candidate) => candidate === storm?.kind);
   if (!spell || !storm || !kind || !isLimited(spell)) return [...falls, ...storms];
   if (circumstances({ ...spell, possible: storm.possible }) !== circumstances(storm)) {

@@ -12,19 +12,26 @@ export function writeHeadline({ minC, maxC }: HalfDay): string {
   return `${formatTemperature(minC)}…${formatTemperature(maxC)}`;
 }
 
+function writeValue(
+  locale: Locale,
+  { minC, maxC }: Temperature,
+  withPlus: boolean,
+): string | undefined {
+  const format = (min: number, max: number): string => formatTemperatureRange(min, max, withPlus);
+  if (minC === undefined || minC < (maxC ?? minC)) return writeSpan(locale, minC, maxC, format);
+  const form = minC === maxC ? 'about' : 'downTo';
+  return locale.t(`forecastText.temperature.${form}`, { value: format(minC, minC) });
+}
+
 function writeParts(locale: Locale, parts: Temperature[]): string {
   const withPlus = parts.some(({ minC, maxC }) => (minC ?? maxC ?? 0) < 0);
-  const format = (min: number, max: number): string => formatTemperatureRange(min, max, withPlus);
   return parts
-    .flatMap(({ minC, maxC, ...scope }, at) => {
-      const value =
-        minC !== undefined && maxC === undefined
-          ? locale.t('forecastText.temperature.downTo', { value: format(minC, minC) })
-          : writeSpan(locale, minC, maxC, format);
+    .flatMap((part, at) => {
+      const value = writeValue(locale, part, withPlus);
       if (!value) return [];
+      const figure = writeFigure(locale, value, part);
       // Two ranges with only a comma between them would run together.
-      const abuts = at === 1 && !isLimited(parts[0]!) && minC !== undefined && maxC !== undefined;
-      const figure = writeFigure(locale, value, scope);
+      const abuts = at === 1 && !isLimited(parts[0]!) && value.includes('…');
       return abuts ? locale.t('forecastText.temperature.unlike', { figure }) : figure;
     })
     .join(', ');

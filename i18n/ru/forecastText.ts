@@ -58,6 +58,7 @@ export const forecastText: Catalogue['forecastText'] = {
     showers: 'кратковременный дождь',
     heavyShowers: 'сильный ливень',
     drizzle: 'моросящий дождь',
+    drizzleInList: 'морось',
     freezingRain: 'ледяной дождь',
     lightSleet: 'небольшой мокрый снег',
     sleet: 'мокрый снег',

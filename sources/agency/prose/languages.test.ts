@@ -42,6 +42,8 @@ test.each([
 test.each([
   ['Rain possible.', 'Возможен дождь.'],
   ['Rain and snow possible.', 'Возможны дождь и снег.'],
+  ['Drizzle possible.', 'Возможен моросящий дождь.'],
+  ['Rain and drizzle possible.', 'Возможны дождь и морось.'],
   ['Thunder possible.', 'Возможна гроза.'],
   ['Precipitation possible.', 'Возможны осадки.'],
 ])('Russian agrees in gender and number: %s', (prose, paragraph) => {

@@ -70,6 +70,9 @@ test.each(
   South wind 4-10 m/s, wave height 1-2 m, visibility 4-12 km.
   Southerly wind 4–10 m/s.
 
+  S, SW wind 5 -10m/s,gusts to15m/s.
+  Southerly to south-westerly wind 5–10 m/s, gusts up to 15 m/s.
+
   Calm.
   Light wind.
 
@@ -102,6 +105,18 @@ test.each(
 
   Thunder cannot be ruled out.
   Thunder is possible.
+
+  Moderate, locally heavy rain.
+  Rain, heavy in places.
+
+  Moderate or heavy snow.
+  Snow, possibly heavy.
+
+  After rain fog may form.
+  Fog is possible.
+
+  Thunderstorms, heavy showers and hail in many places.
+  Heavy rain in many places, with thunder and hail.
 
   Showers without thunder.
   Showers.
@@ -162,6 +177,8 @@ test.each([
   [-3, 4, '−3..+1, on islands up to 4°C.', '−3…+1°, up to +4° on the islands.'],
   [1, 5, '1..5, on the ground 0..-2°C.', '1…5°. Ground frost, down to −2°.'],
   [1, 5, '1..5, on the ground -20°C.', '1…5°. Ground frost.'],
+  [1, 5, '1..5°C. Locally frost!', '1…5°. Ground frost in places.'],
+  [-9, 0, '-4..-9, on islands around zero.', '−9…−4°, around 0° on the islands.'],
   [6, 9, '6..9, on the ground 3°C.', '6…9°.'],
   [2, 13, '2..7, on coast up to 31°C.', '2…13°.'],
   [2, 13, '-2..7, on coast up to 13°C.', '2…13°.'],
@@ -174,6 +191,7 @@ test.each([
 test.each([
   ['Light shower', 'Mainly dry.', 'Light showers.'],
   ['Light snowfall', 'Locally precipitation.', 'Light snow in places.'],
+  ['Light rain', 'Locally drizzle.', 'Drizzle in places.'],
   ['Heavy rain', 'Rain, in the east heavy rain.', 'Rain, heavy in the east.'],
   ['Thunderstorm', 'Showers and thunder in places.', 'Showers in places, with thunder.'],
   ['Mist', 'Locally fog, mist and drizzle.', 'Fog in places, with drizzle.'],

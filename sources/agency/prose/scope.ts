@@ -72,6 +72,7 @@ function readPhrase(tokens: Token[], at: number): Phrase | undefined {
     const value = is(token, 'until') ? 'atFirst' : 'later';
     return { meaning: [{ type: 'time', value }], end: at + 2 };
   }
+  if (is(token, 'after') && next?.type === 'kind') return { meaning: [], end: at + 2 };
   if (is(token, 'from')) {
     // Where the weather comes from is not where it stays.
     const origin = readPlace(tokens, at + (is(next, 'in') ? 2 : 1));

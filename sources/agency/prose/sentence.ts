@@ -76,14 +76,14 @@ function hazardsIn(windClause: Clause): Clause {
   });
 }
 
+/** By day the morning is not ahead, and frost under air that does not freeze is on the ground. */
+function inContext(token: Token, { period, minC = -1 }: Context): Token {
+  if (period === 'day' && token.value === 'byMorning') return { type: 'time', value: 'morning' };
+  return is(token, 'frost') && minC >= 0 ? { type: 'kind', value: 'groundFrost' } : token;
+}
+
 export function readSentence(sentence: Sentence, context: Context): Reading {
-  const tokens = resolvePhrases(sentence.words).map(
-    // By day the morning is not ahead: it is how the day starts.
-    (token): Token =>
-      context.period === 'day' && token.value === 'byMorning'
-        ? { type: 'time', value: 'morning' }
-        : token,
-  );
+  const tokens = resolvePhrases(sentence.words).map((token) => inContext(token, context));
   const { weather, wind, temperature } = clausesByTopic(tokens);
 
   const unknown = valuesOf(tokens, 'unknown').length;

@@ -40,6 +40,7 @@ function buildLexicon(): Lexicon {
     }
   }
   for (const [name, point] of Object.entries(POINTS)) {
+    add(point.toLowerCase(), { type: 'point', value: { point, ending: '' } });
     for (const ending of POINT_ENDINGS) {
       add(name + ending, { type: 'point', value: { point, ending } });
     }
@@ -57,6 +58,8 @@ function normalise(sentence: string): string {
     .replace(/[\u2010-\u2015−]|\bminus /g, '-')
     .replace(/\bplus /g, '+')
     .replace(/\b(?:calm(?! down)|windless)\b/g, 'light wind')
+    .replace(/\bsnow ?flakes\b/g, 'light snow')
+    .replace(/['’]s\b/g, '')
     .replace(/\bzero\b/g, '0')
     .replace(/° ?с/g, '°')
     .replace(/n['’]t\b|\bcannot\b/g, ' not')

@@ -33,7 +33,7 @@ export const VOCABULARY = {
   } satisfies Record<Time, string>,
 
   extent: {
-    some: 'locally, local, places, some places, few places, some areas, some regions, some parts, isolated, scattered, patches, patchy, here and there, sporadic, single',
+    some: 'locally, local, places, some places, few, some areas, some regions, some parts, isolated, scattered, patches, patchy, here and there, sporadic, single',
     many: 'many, may places, most places, most areas, most regions, most parts, several, widespread, widely, numerous',
     atTimes:
       'at times, from time to time, occasional, occasionally, intermittent, intermittently, periods, sometimes, temporarily',
@@ -46,7 +46,7 @@ export const VOCABULARY = {
     drizzle: 'drizzle, drizzling, drizzly, drizzling rain',
     freezingRain: 'freezing rain, freezing drizzle, supercooled rain, ice rain, icy rain',
     sleet: 'sleet, wet snow, sleet shower, sleet showers, showers of sleet',
-    snow: 'snow, snows, snowy, snowing, snowfall, snowfalls, snowflakes',
+    snow: 'snow, snows, snowy, snowing, snowfall, snowfalls',
     snowShowers: 'snow shower, snow showers, showers of snow, flurries, snow flurries',
     precipitation: 'precipitation, precipitations',
     thunder:
@@ -115,7 +115,7 @@ export const VOCABULARY = {
     mostly:
       'mainly, mostly, generally, predominantly, largely, especially, significant, considerable, notable, substantial, almost',
     ending:
-      'dying, dies, die, stop, stops, stopping, end, ends, ending, cease, ceases, ceasing, away, leaving, leaves, leave, receding, recedes, dissipate, dissipates, dissipating, disperse, disperses, dispersing, disappear, disappears, disappearing, lift, lifts, lifting, fading, fades, after',
+      'dying, dies, die, stop, stops, stopping, end, ends, ending, cease, ceases, ceasing, away, leaving, leaves, leave, receding, recedes, dissipate, dissipates, dissipating, disperse, disperses, dispersing, disappear, disappears, disappearing, lift, lifts, lifting, fading, fades',
     moving:
       'moving, moves, move, spreading, spreads, spread, reaching, reaches, reach, arriving, arrives, arrive, approaching, expanding, expands, extending, crossing, crosses, passing, passes, eastwards, westwards, northwards, southwards, eastward, westward, northward, southward, northeastwards, southeastwards',
     turning:
@@ -124,6 +124,7 @@ export const VOCABULARY = {
     // What holds a sentence together
     in: 'in, on, at, near, along, across, during, under, case',
     from: 'from, since, except',
+    after: 'after',
     until: 'until, till',
     to: 'to, upto, into, towards',
     about: 'around, about, approximately, close to',
@@ -134,7 +135,7 @@ export const VOCABULARY = {
 
     // Real words stay here even when they tell nothing, or "front" would pass for a mistyped "frost".
     filler:
-      'a, an, the, of, by, for, is, are, be, being, will, it, its, there, s, as, well, also, too, up, down, out, off, air, weather, estonian, night, nighttime, tonight, overnight, day, daytime, today, time, early, late, all, whole, everywhere, throughout, again, still, only, even, both, very, quite, rather, somewhat, bit, gradually, slowly, slower, quickly, rapidly, sharply, briefly, brief, short, term, stronger, weaker, more, most, less, few, slightly, partly, sky, skies, spells, intervals, cover, thickening, thicker, thick, thin, thinning, dense, narrow, wide, belt, band, zone, front, getting, gets, get, expected, forecast, occur, occurs, occurring, remain, remains, remaining, stay, stays, persist, persists, continue, continues, continuing, continuous, start, starts, starting, begin, begins, beginning, come, comes, coming, bring, brings, bringing, form, forms, forming, develop, develops, developing, fall, falls, falling, drop, drops, dropping, blow, blows, blowing, prevailing, direction, directions, speed, maximum, minimum, max, min, higher, lower, level, surface, mixed, road, roads, streets, conditions, forest, forests, appear, accumulate, add, warning, attention, caution, onshore, windward, leeward, sheltered, valley, height, index, like, open, where, when, if, which, followed, moist, humid, wet, between',
+      'a, an, the, of, by, for, is, are, be, being, will, it, its, there, as, well, also, too, up, down, out, off, air, weather, estonian, night, nighttime, tonight, overnight, day, daytime, today, time, early, late, all, whole, everywhere, throughout, again, still, only, even, both, very, quite, rather, somewhat, bit, gradually, slowly, slower, quickly, rapidly, sharply, briefly, brief, short, term, stronger, weaker, more, most, less, difficult, slightly, partly, sky, skies, spells, intervals, cover, thickening, thicker, thick, thin, thinning, dense, narrow, wide, belt, band, zone, front, getting, gets, get, expected, forecast, occur, occurs, occurring, remain, remains, remaining, stay, stays, persist, persists, continue, continues, continuing, continuous, start, starts, starting, begin, begins, beginning, come, comes, coming, bring, brings, bringing, form, forms, forming, develop, develops, developing, fall, falls, falling, drop, drops, dropping, blow, blows, blowing, prevailing, direction, directions, speed, maximum, minimum, max, min, higher, lower, level, surface, mixed, road, roads, streets, conditions, forest, forests, appear, accumulate, add, warning, attention, caution, onshore, windward, leeward, sheltered, valley, height, index, like, open, where, when, if, which, followed, moist, humid, wet, between',
   },
 } as const;
 

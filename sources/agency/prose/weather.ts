@@ -16,12 +16,13 @@ const isSubject = (token: Token | undefined): boolean =>
 function joinLists(clauses: Clause[]): Clause[] {
   return clauses.reduceRight<Clause[]>((later, clause) => {
     const [next = [], ...rest] = later;
-    const afterKinds = next.findIndex(({ type }) => type !== 'kind');
+    const words = next.filter(({ type }) => type !== 'force');
+    const afterKinds = words.findIndex(({ type }) => type !== 'kind');
     const listGoesOn =
       clause.at(-1)?.type === 'kind' &&
       afterKinds > 0 &&
-      is(next[afterKinds], 'and') &&
-      next[afterKinds + 1]?.type === 'kind';
+      is(words[afterKinds], 'and') &&
+      words[afterKinds + 1]?.type === 'kind';
     return listGoesOn ? [[...clause, ...next], ...rest] : [clause, ...later];
   }, []);
 }
@@ -41,19 +42,21 @@ function splitStatements(clause: Clause): Clause[] {
 }
 
 /** The kinds that a statement names, each with the strength that stands before it. */
-function readKinds(statement: Clause): Pick<Mention, 'kind' | 'light'>[] {
+function readKinds(statement: Clause): Mention[] {
   if (says(statement, 'frost') && says(statement, 'ground')) return [{ kind: 'groundFrost' }];
   const forces = valuesOf(statement, 'force');
   const alone = valuesOf(statement, 'kind').length === 1;
 
-  return statement.flatMap((token, at) => {
+  return statement.flatMap((token, at): Mention | Mention[] => {
     if (token.type !== 'kind') return [];
-    const before = statement[at - 1];
-    const adjacent = before?.type === 'force' ? before.value : undefined;
-    // "Light to moderate rain" is neither.
-    const force = alone ? (forces.length === 1 ? forces[0] : undefined) : adjacent;
-    const kind = (force === 'strong' && HEAVY[token.value]) || token.value;
-    return { kind, light: (force === 'light' && isFall(kind)) || undefined };
+    const kind = token.value;
+    const own = alone ? forces : valuesOf(statement.slice(Math.max(at - 1, 0), at), 'force');
+    const heavy = own.includes('strong') && HEAVY[kind];
+    // "Moderate or heavy rain" promises only the rain.
+    if (heavy)
+      return own.length > 1 ? [{ kind }, { kind: heavy, possible: true }] : { kind: heavy };
+    const light = isFall(kind) && own.length > 0 && own.every((force) => force === 'light');
+    return { kind, light: light || undefined };
   });
 }
 
@@ -89,7 +92,7 @@ function readRemarks(statement: Clause): Remark[] {
   // Weather on the move does not keep to the areas that are named on its way.
   if (says(statement, 'moving', 'from') || scope.areas.includes('elsewhere')) scope.areas = [];
   const standing = says(statement, 'amount') ? 'aside' : undefined;
-  return kinds.map((kind) => ({ ...kind, ...scope, possible, standing }));
+  return kinds.map((kind) => ({ ...scope, possible, standing, ...kind }));
 }
 
 function readDryness(statement: Clause): Details['dry'] {
@@ -137,6 +140,10 @@ function completeStatements(statements: Clause[]): Clause[] {
     if (statement.some(isSubject)) {
       complete.push(continueFrom(last, [...lead, ...statement]));
       lead = [];
+    } else if (has(statement, 'force') && !has(last, 'kind')) {
+      // "Moderate, locally heavy rain."
+      const kinds = (statements[at + 1] ?? []).filter(({ type }) => type === 'kind');
+      complete.push([...statement, ...kinds.slice(0, 1)]);
     } else if (!goesOn || !has(last, 'kind')) {
       if (!has(statement, 'unknown')) lead.push(...statement);
     } else if (!isDenied(last)) {
