@@ -1,50 +1,46 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 
 import { IconButton } from './buttons';
+import { goBack } from './navigation';
 import { Text } from './Text';
 import { TOUCH_SIZE, useTheme } from './theme';
 
-interface Props {
-  title: string;
+interface Props extends PropsWithChildren {
   left: ReactNode;
   right?: ReactNode;
 }
 
-function TitleBar({ title, left, right }: Props): ReactNode {
-  const { stacked, gutter } = useTheme();
-  const heading = (
+export function Heading({ title }: { title: string }): ReactNode {
+  return (
     <Text role="heading" centred>
       {title}
     </Text>
   );
+}
+
+function TitleBar({ children, left, right }: Props): ReactNode {
+  const { stacked, gutter } = useTheme();
   return (
     <View style={{ paddingHorizontal: gutter - 16 }}>
       <View style={styles.row}>
         <View style={styles.corner}>{left}</View>
-        {!stacked && heading}
+        {!stacked && children}
         <View style={styles.corner}>{right}</View>
       </View>
-      {stacked && heading}
+      {stacked && children}
     </View>
   );
 }
 
-/** A page that was opened by a link has nothing behind it, and goes to Now. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 /** The bar of a tab: Stations to the left, Settings to the right. */
-export function TabTitle({ title }: { title: string }): ReactNode {
+export function TabHeader({ children }: PropsWithChildren): ReactNode {
   const { t } = useLocale();
   return (
     <TitleBar
-      title={title}
       left={
         <IconButton
           icon="search"
@@ -59,21 +55,38 @@ export function TabTitle({ title }: { title: string }): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       }
-    />
+    >
+      {children}
+    </TitleBar>
+  );
+}
+
+export function TabTitle({ title }: { title: string }): ReactNode {
+  return (
+    <TabHeader>
+      <Heading title={title} />
+    </TabHeader>
   );
 }
 
 /** The bar of any other page. */
 export function PageTitle({
+  title,
+  right,
   onBack = goBack,
-  ...bar
-}: Omit<Props, 'left'> & { onBack?: () => void }): ReactNode {
+}: {
+  title: string;
+  right?: ReactNode;
+  onBack?: () => void;
+}): ReactNode {
   const { t } = useLocale();
   return (
     <TitleBar
       left={<IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-      {...bar}
-    />
+      right={right}
+    >
+      <Heading title={title} />
+    </TitleBar>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Choice } from '@/components/Choice';
+import { goBack } from '@/components/navigation';
 import { Page } from '@/components/Screen';
-import { goBack } from '@/components/TitleBar';
 import { useLocale } from '@/hooks/useLocale';
 import { useSetting } from '@/hooks/useSetting';
 import { changeSettings } from '@/storage/settings';

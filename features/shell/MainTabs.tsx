@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
@@ -9,7 +8,6 @@ import { Tap } from '@/components/Tap';
 import { HAZARD_COLOURS, useTheme } from '@/components/theme';
 import { PALETTES } from '@/design/tokens';
 import { useLocale } from '@/hooks/useLocale';
-import { warningsQuery } from '@/storage/feeds/warnings';
 import type { WarningLevel } from '@/weather/warning';
 
 import { useActiveWarnings } from '../warnings/useWarnings';
@@ -60,9 +58,6 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 export function MainTabs(): ReactNode {
-  // Keeps the warnings fresh whichever tab is open.
-  useQuery({ ...warningsQuery, notifyOnChangeProps: [] });
-
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ route }) => (

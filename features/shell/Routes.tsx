@@ -1,15 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTheme } from '@/components/theme';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useSetting } from '@/hooks/useSetting';
-import { forecastQuery } from '@/storage/feeds/forecast';
-import { observationsQuery } from '@/storage/feeds/observations';
 
-import { preloadStations } from '../stations/StationsScreen';
 import { UnsavedBanner } from './UnsavedBanner';
-import { useBackgroundWork } from './useBackgroundWork';
+import { Upkeep } from './Upkeep';
 
 const AFTER_ONBOARDING = [
   '(tabs)',
@@ -30,15 +27,12 @@ export function PlainStack({ children }: { children?: ReactNode }): ReactNode {
   );
 }
 
+function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
+  return useAfterFirstFrame() && children;
+}
+
 export function Routes(): ReactNode {
   const onboarded = useSetting('onboarded');
-
-  // Both feeds stay fresh whichever screen is open, so both are there when the network is not.
-  useQuery({ ...observationsQuery, notifyOnChangeProps: [] });
-  useQuery({ ...forecastQuery, notifyOnChangeProps: [] });
-  useEffect(() => preloadStations(), []);
-  useBackgroundWork(onboarded);
-
   return (
     <>
       <PlainStack>
@@ -52,6 +46,9 @@ export function Routes(): ReactNode {
         </Stack.Protected>
       </PlainStack>
       <UnsavedBanner />
+      <AfterFirstFrame>
+        <Upkeep />
+      </AfterFirstFrame>
     </>
   );
 }

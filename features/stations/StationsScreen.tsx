@@ -6,8 +6,6 @@ import { useLocale } from '@/hooks/useLocale';
 
 import { Deferred } from '../deferred';
 
-export { preload as preloadStations } from '../deferred';
-
 export function StationsScreen(): ReactNode {
   const { t } = useLocale();
   return (
