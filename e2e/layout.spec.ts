@@ -10,24 +10,37 @@ import { expectAccessible, expectSound } from './layout';
 const PATHS = [
   '/',
   '/forecast',
+  '/map',
+  '/warnings',
+  '/road',
+  '/air',
+  '/road-stations',
+  '/air-stations',
+  '/camera/67',
   '/stations',
   '/station/kloostrimetsa',
   '/settings',
   '/settings/theme',
   '/settings/counties',
+  '/settings/work-log',
   '/settings/about',
+  '/settings/privacy',
+  '/nowhere',
 ];
+
+test.describe.configure({ timeout: 300_000 });
 
 for (const language of LANGUAGES) {
   const { t } = localeFor({ language });
 
-  for (const [width, scale] of [
-    [320, 1],
-    [360, 1],
-    [390, 1.25],
-    [320, 2],
+  for (const [width, scale, theme] of [
+    [320, 1, 'light'],
+    [360, 1, 'dark'],
+    [390, 1.25, 'light'],
+    [320, 2, 'light'],
+    [320, 2, 'dark'],
   ]) {
-    test(`every screen is whole at ${width} px in ${language} with ${scale * 100}% text @layout`, async ({
+    test(`every screen is whole at ${width} px in ${language} with ${scale * 100}% text, ${theme} @layout`, async ({
       app,
       page,
     }) => {
@@ -36,6 +49,9 @@ for (const language of LANGUAGES) {
         windMs: 18.8,
         phenomenon: 'Light snow shower',
         ageMinutes: 100,
+        warningSet: 'storm',
+        roadCondition: 'ice',
+        pm25: 120,
       };
       await page.setViewportSize({ width, height: 640 });
       await setTextScale(page, scale);
@@ -44,6 +60,8 @@ for (const language of LANGUAGES) {
         settings: {
           onboarded: false,
           language,
+          theme,
+          seaWarnings: true,
           windUnit: 'kmh',
           pressureUnit: 'mmhg',
           morningOn: true,
@@ -79,9 +97,12 @@ for (const language of LANGUAGES) {
 
 for (const theme of ['light', 'dark']) {
   test(`axe finds nothing serious in the ${theme} theme @layout`, async ({ app, page }) => {
-    // Tall enough for the longest page: axe misreads a row that the fold cuts through.
-    await page.setViewportSize({ width: 390, height: 8000 });
-    await app.open('/', { stations: ['tallinn-harku', 'voru'], settings: { theme } });
+    await page.setViewportSize({ width: 390, height: 9000 });
+    app.scenario = { warningSet: 'storm' };
+    await app.open('/', {
+      stations: ['tallinn-harku', 'voru'],
+      settings: { theme, counties: ['harju'] },
+    });
     for (const path of PATHS) {
       await app.go(path);
       await expect(app.role('heading').first()).toBeVisible();
