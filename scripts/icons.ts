@@ -14,6 +14,7 @@ const PICTURES = [
   { name: 'icon', ink: '#fff', ground: '#000', size: 820 },
   { name: 'mark-white', ink: '#fff', ground: 'transparent', size: 560 },
   { name: 'mark-black', ink: '#000', ground: 'transparent', size: 560 },
+  { name: 'status-bar', ink: '#fff', ground: 'transparent', size: 1200 },
 ];
 
 async function draw(): Promise<void> {
