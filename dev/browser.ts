@@ -4,6 +4,7 @@ import type { Page, Route } from '@playwright/test';
 import { pack } from '@/storage/format';
 import type { Settings } from '@/storage/settings';
 
+import { providerUrl } from './liveGateway';
 import { sampleReply } from './standIn';
 import type { Scenario } from './standIn/scenario';
 
@@ -56,7 +57,7 @@ export async function answerWithSample(
   body?: string,
 ): Promise<void> {
   const request = route.request();
-  const reply = sampleReply(request.url(), now, scenario, request.headers());
+  const reply = sampleReply(providerUrl(request.url()), now, scenario, request.headers());
   if (!reply) return route.abort();
   if (reply.delayMs) return;
   const { status, type, headers } = reply;

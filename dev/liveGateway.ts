@@ -5,3 +5,7 @@ export const gateway: Gateway = {
   route: (url) => url.replace('https://', '/feeds/'),
   servesSamples: false,
 };
+
+/** Undoes `route`. */
+export const providerUrl = (url: string): string =>
+  url.replace(/^(http:\/\/[^/]+)?\/feeds\//, 'https://');

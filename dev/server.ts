@@ -9,6 +9,7 @@ import * as v from 'valibot';
 
 import { get } from '@/sources/http';
 
+import { providerUrl } from './liveGateway';
 import { scenarioPage } from './scenarioPage';
 import { feedAt, sampleReply } from './standIn';
 import { STAND_INS } from './standIn/feeds';
@@ -46,7 +47,7 @@ export async function startServer({ folder, port, live }: Options): Promise<Serv
   let scenario: Scenario = {};
 
   async function feed(path: string, request: IncomingMessage): Promise<Reply | undefined> {
-    const url = path.replace('/feeds/', 'https://');
+    const url = providerUrl(path);
     const name = feedAt(url);
     if (!name) return plain(404, 'Not a feed that Selge reads.');
     const asked = pick(REQUEST_HEADERS, (header) => request.headers[header]?.toString());

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { answerWithSample, seedStorage } from '@/dev/browser';
+import { providerUrl } from '@/dev/liveGateway';
 import { addressOf, startServer } from '@/dev/server';
 import { feedAt } from '@/dev/standIn';
 
@@ -38,17 +39,11 @@ class App {
   }
 
   async #answer(route) {
-    const request = route.request();
-    const url = request.url().replace(`${this.address}/feeds/`, 'https://');
+    const url = providerUrl(route.request().url());
     this.requests.push(url);
     const feed = feedAt(url);
     if (!feed || this.offline) return route.abort();
-    const asProvider = {
-      request: () => ({ url: () => url, headers: () => request.headers() }),
-      abort: () => route.abort(),
-      fulfill: (reply) => route.fulfill(reply),
-    };
-    return answerWithSample(asProvider, this.now, this.scenario, this.bodies[feed]);
+    return answerWithSample(route, this.now, this.scenario, this.bodies[feed]);
   }
 
   /** How many requests went to these feeds. */
