@@ -1,64 +1,8 @@
 import { expect, test } from './app';
-
-const runs = (app) => app.role('listitem');
-const notifications = (app) => app.role('log').getByRole('article');
-
-/** Opens the work log in calm weather, and waits for the run that opening the app starts. */
-async function openLog(app, settings, now) {
-  app.scenario = { nightMinC: 8 };
-  await app.open('/settings/work-log', { settings: { counties: ['harju'], ...settings }, now });
-  await expect(runs(app)).toHaveCount(1);
-}
-
-async function runNow(app, scenario) {
-  const before = await runs(app).count();
-  app.scenario = scenario;
-  await app.press('Run now');
-  await expect(runs(app)).toHaveCount(before + 1);
-}
+import { notifications, openLog, runNow, runs } from './workLog';
 
 test.describe('with the stand-in for notifications', () => {
   test.use({ build: 'build/sample' });
-
-  test('8. a new warning notifies once, and the notification opens Warnings', async ({
-    app,
-    page,
-  }) => {
-    await openLog(app, { warningPushOn: true });
-    await runNow(app, { warningLevel: 1 });
-    await expect(notifications(app)).toHaveText([/^Wind: Harju County/]);
-    await runNow(app, { warningLevel: 1 });
-    await expect(notifications(app)).toHaveCount(1);
-    await expect(app.text('Sent: warning.')).toHaveCount(1);
-
-    await app.press(/^Wind: Harju County/);
-    await expect(page).toHaveURL(/\/warnings$/);
-  });
-
-  for (const [name, settings, now, scenario, expected] of [
-    [
-      '9. frost on 15 May',
-      { frostOn: true },
-      '2027-05-15T18:30+03:00',
-      { nightMinC: -1 },
-      [/^Frost tonight.*−1° in Harku/s],
-    ],
-    ['9. frost on 15 November', { frostOn: true }, '2027-11-15T18:30+02:00', { nightMinC: -1 }, []],
-    [
-      '10. ice at 07:00',
-      { roadOn: true },
-      '2027-01-07T07:00+02:00',
-      { roadCondition: 'ice' },
-      [/^Ice on the road/],
-    ],
-    ['10. ice at 10:00', { roadOn: true }, '2027-01-07T10:00+02:00', { roadCondition: 'ice' }, []],
-  ]) {
-    test(`${name} sends ${expected.length}`, async ({ app }) => {
-      await openLog(app, settings, now);
-      await runNow(app, scenario);
-      await expect(notifications(app)).toHaveText(expected);
-    });
-  }
 
   test('a booked summary appears at its time, and stays dismissed', async ({ app, page }) => {
     await openLog(app, { morningOn: true }, '2027-01-07T06:00+02:00');

@@ -94,11 +94,11 @@ test("a browser that cannot fetch the Stations screen's code can try again", asy
   app,
   page,
 }) => {
-  await page.route(/StationManager/, (route) => route.abort());
+  await page.route(/heavyCode/, (route) => route.abort());
   await app.open('/stations');
   await expect(app.text('This page could not be loaded.')).toBeVisible();
   await page.clock.fastForward(5000);
-  await page.unroute(/StationManager/);
+  await page.unroute(/heavyCode/);
   await app.press('Try again');
   await expect(app.text('Favourites, 1 of 10')).toBeVisible();
 });
@@ -119,7 +119,7 @@ test('storage that cannot be read is not taken for a fresh install', async ({ ap
   await page.evaluate('void mend()');
   await app.press('Try again');
   await expect(app.role('heading', 'Võru')).toBeVisible();
-  await expect.poll(async () => (await app.stored('cache'))?.length).toBe(2);
+  await app.expectCached('observations', 'forecast');
 });
 
 test('a failed save is shown, and can be repeated', async ({ app, page }) => {

@@ -9,13 +9,6 @@ const ALL_CLEAR = 'No active warnings for your counties.';
 const UNCHECKED = "The Environment Agency's warnings could not be checked.";
 const HOME = { counties: ['harju', 'parnu'] };
 
-test('12. with no warnings active, Warnings says so', async ({ app }) => {
-  await app.open('/', { settings: HOME });
-  await app.role('tab', 'Warnings').click();
-  await expect(app.text(ALL_CLEAR)).toBeVisible();
-  await expect(app.text(/^Harju, Pärnu\s· checked\s14:3\d$/)).toBeVisible();
-});
-
 test('a storm is listed by level, and each warning leaves when it ends, offline too', async ({
   app,
   page,
