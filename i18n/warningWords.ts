@@ -14,6 +14,7 @@ import {
 import type { Locale } from '.';
 import { formatDate } from './dates';
 import type { Language } from './languages';
+import { capitalised } from './typography';
 
 const MOST_NAMED = 3;
 
@@ -97,10 +98,6 @@ function span(locale: Locale, window: WarningWindow, today?: string): string {
   return start.date === end.date
     ? at({ date: start.date, clock: `${start.clock}–${end.clock}` })
     : `${at(start)}\u00a0– ${at(end)}`;
-}
-
-function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** For a screen: "Today 09:00–21:00", "Until tomorrow 06:00", "Sat 9 Jan, 03:00–12:00". */

@@ -7,6 +7,8 @@ import { inTallinn } from './time';
 
 /** A date's night comes before its day. */
 export const PERIODS = ['night', 'day'] as const;
+/** Selge's own reckoning: the agency does not say which hours its night and day cover. */
+export const PERIOD_ENDS = { night: '06:00', day: '18:00' };
 export const PLACES = ['Harku', 'Jõhvi', 'Tartu', 'Pärnu', 'Kuressaare', 'Türi'] as const;
 
 export type Period = (typeof PERIODS)[number];

@@ -4,7 +4,7 @@ import { formatDate, weekdayOf } from '@/i18n/dates';
 import { writeOutlook } from '@/i18n/forecastWriter';
 import { formatTemperature } from '@/i18n/numbers';
 import { datedWarningWindow, warningAreas, warningType } from '@/i18n/warningWords';
-import { type ForecastDay, halfDay, type Period } from '@/weather/forecast';
+import { type ForecastDay, halfDay, type Period, PERIOD_ENDS } from '@/weather/forecast';
 import { fromTallinn, inTallinn, shiftDate } from '@/weather/time';
 import { warningsFor } from '@/weather/warning';
 
@@ -13,7 +13,6 @@ import { headsOf, warning, warningsAreChecked, watchesAnyArea } from './warning'
 import { dataTime, lines } from './wording';
 
 const FALLBACK_AFTER_MS = 30 * millisecondsInMinute;
-const DAY_ENDS = '18:00';
 
 function describe({ locale, place }: Situation, day: ForecastDay, period: Period): string {
   const { t } = locale;
@@ -61,7 +60,8 @@ function summary(situation: Situation, date: string, shownAt: number): Alert[] {
   const dueAt = Math.max(now, shownAt - FALLBACK_AFTER_MS);
   const shown = inTallinn(shownAt);
   // The agency drops today from its forecast at about noon.
-  const today = shown.clock < DAY_ENDS ? freshForecast(forecast, shown.date, dueAt) : undefined;
+  const today =
+    shown.clock < PERIOD_ENDS.day ? freshForecast(forecast, shown.date, dueAt) : undefined;
   const day = today ?? freshForecast(forecast, shiftDate(shown.date, 1), dueAt);
   if (!day) return [];
 

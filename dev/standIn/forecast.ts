@@ -2,7 +2,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { type Language, LANGUAGES } from '@/i18n/languages';
 import { forecastUrl } from '@/sources/agency/forecastFeed';
-import { type Period, PERIODS, type Place, PLACES } from '@/weather/forecast';
+import { type Period, PERIODS, PLACES } from '@/weather/forecast';
+import { PLACE_STATIONS } from '@/weather/forecastPlaces';
 import { findStation, STATIONS } from '@/weather/stations';
 import { inTallinn, shiftDate } from '@/weather/time';
 import { round } from '@/weather/units';
@@ -14,14 +15,6 @@ import type { Scenario } from './scenario';
 import { numberField, type StandIns, textField, xml } from './standIn';
 import { DECLARATION, elements } from './xml';
 
-const PLACE_STATIONS: Record<Place, string> = {
-  Harku: 'tallinn-harku',
-  Jõhvi: 'johvi',
-  Tartu: 'tartu',
-  Pärnu: 'parnu',
-  Kuressaare: 'kuressaare-linn',
-  Türi: 'turi',
-};
 const WIND_STATIONS = {
   Kuusiku: 'kuusiku',
   'Väike-Maarja': 'vaike-maarja',

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Figure } from '@/components/Figure';
 import { Text, type TextProps } from '@/components/Text';
 import type { Language } from '@/i18n/languages';
-
-import { Figure } from './Figure';
 
 /** Splitting on it leaves the figures, each with its unit, at the odd places. */
 const FIGURE = /([−+-]?\d[^ ]{0,12})/;

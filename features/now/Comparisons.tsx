@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure } from '@/components/Figure';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -10,7 +11,6 @@ import { isOld } from '@/weather/freshness';
 import type { Observation } from '@/weather/observation';
 import type { Station } from '@/weather/stations';
 
-import { Figure } from '../forecast/Figure';
 import { writeComparison } from './comparisonWords';
 import { usePast } from './usePast';
 

@@ -23,7 +23,7 @@ function writeNational(locale: Locale, facts: HalfDay): Draft[] {
 /** Closes the gaps that empty placeholders leave, and adds the capital and the full stop. */
 function finish(draft: string): string {
   const text = draft.replace(/ +/g, ' ').replaceAll(' ,', ',').trim().replace(/[.,]$/, '');
-  return `${text.charAt(0).toUpperCase()}${text.slice(1)}.`;
+  return `${capitalised(text)}.`;
 }
 
 function join(locale: Locale, drafts: Draft[]): string {

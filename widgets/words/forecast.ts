@@ -2,7 +2,15 @@ import type { Locale } from '@/i18n';
 import { formatDate, weekdayOf } from '@/i18n/dates';
 import { writeHeadline, writeOutlook } from '@/i18n/forecastWriter';
 import { formatTemperature } from '@/i18n/numbers';
-import { type ForecastDay, type HalfDay, halfDay, type Period, PERIODS } from '@/weather/forecast';
+import { capitalised, joinFigures } from '@/i18n/typography';
+import {
+  type ForecastDay,
+  type HalfDay,
+  halfDay,
+  type Period,
+  PERIOD_ENDS,
+  PERIODS,
+} from '@/weather/forecast';
 import { fromTallinn } from '@/weather/time';
 
 import { skyGlyph } from '../glyphs';
@@ -11,11 +19,8 @@ import type { Content, DayWords, PeriodWords } from '../snapshot';
 import { aloud } from './aloud';
 import { writeStamp } from './stamp';
 
-/** The agency does not say which hours its night and day cover. */
-const ENDS: Record<Period, string> = { night: '06:00', day: '18:00' };
-
 function weekday({ t }: Locale, date: string): string {
-  return t(`weekdays.${weekdayOf(date)}`).replace(/^./, (first) => first.toUpperCase());
+  return capitalised(t(`weekdays.${weekdayOf(date)}`));
 }
 
 /** The range stands just above the text, which repeats it only for want of a sky. */
@@ -30,11 +35,9 @@ function writePeriod(locale: Locale, day: ForecastDay, period: Period): PeriodWo
   const night = period === 'night';
   const title = t(`${night ? 'forecast.night' : 'widgets.daytime'}.${weekdayOf(day.date)}`);
   const range = writeHeadline(facts);
-  // A word joiner keeps "4–10 m/s" on one line.
-  const tell = (told: HalfDay): string =>
-    `${title}. ${writeOutlook(locale, told)}`.replace(/[–…/]/g, '$&\u2060');
+  const tell = (told: HalfDay): string => joinFigures(`${title}. ${writeOutlook(locale, told)}`);
   return {
-    endsAt: fromTallinn(day.date, ENDS[period]),
+    endsAt: fromTallinn(day.date, PERIOD_ENDS[period]),
     name: night ? t('widgets.night') : weekday(locale, day.date),
     glyph: skyGlyph(facts.phenomenon, night),
     range,
