@@ -2,6 +2,7 @@ import type { HalfDay } from '@/weather/forecast';
 import { describeSky } from '@/weather/forecastSky';
 
 import type { Locale } from '..';
+import { capitalised } from '../typography';
 import type { Draft } from './phrases';
 import { writeRegions } from './regions';
 import { writeOccurrence, writeSky } from './sky';
