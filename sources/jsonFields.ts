@@ -6,6 +6,9 @@ import { readNumber } from './agency/values';
 
 // Fields of a JSON row. One that is absent, null, empty or unreadable is missing, and spoils no other.
 
+/** Far above any real name, code or number. */
+export const LONGEST_WORD = 200;
+
 export type JsonField<Value> = v.GenericSchema<unknown, Value | undefined>;
 
 /** `read` gets the field as text with its spacing tidied, be it a string or a number. */
@@ -15,7 +18,7 @@ export function jsonField<Value>(read: (text: string) => Value | undefined): Jso
     v.transform((value) => {
       if (typeof value === 'number') return read(String(value));
       const text = typeof value === 'string' && value.replace(/\s+/g, ' ').trim();
-      return text ? read(text) : undefined;
+      return text && text.length <= LONGEST_WORD ? read(text) : undefined;
     }),
   );
 }

@@ -10,6 +10,7 @@ import { FeedError } from '../feedError';
 import { getText } from '../http';
 import { parseJson } from '../json';
 import { jsonNumber } from '../jsonFields';
+import { limited } from '../rowLimit';
 import type { ReadOptions } from '../source';
 
 export const ARCHIVE_URL = 'https://keskkonnaandmed.envir.ee/f_kliima_tund';
@@ -33,7 +34,7 @@ export function parseArchive(reply: string, { now, onUnknown }: ReadOptions): Ob
   const fetchedAt = new Date(now).toISOString();
   const latest = new Map<string, Observation>();
 
-  for (const row of validRows(RowSchema, rows)) {
+  for (const row of validRows(RowSchema, limited(rows))) {
     const stationId = ids.get(row.jaam_kood);
     const time = new Date(Date.UTC(row.aasta, row.kuu - 1, row.paev, row.tund));
     if (stationId === undefined) {

@@ -7,7 +7,9 @@ import { childrenNamed, fieldsOf, type XmlElement } from './xml';
 
 /** An empty line parts paragraphs. Any other break is where the forecaster's editor wrapped. */
 function tidy(text = ''): string | undefined {
-  return text.replace(/\s+/g, (gap) => (gap.split('\n').length > 2 ? '\n' : ' ')) || undefined;
+  return (
+    text.replace(/\s+/g, (gap) => (gap.split(/\r\n?|\n/).length > 2 ? '\n' : ' ')) || undefined
+  );
 }
 
 function readPassages(forecast: XmlElement, period: Period): Passages | undefined {

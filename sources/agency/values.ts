@@ -25,5 +25,10 @@ export function readPhenomenon(fields: Fields, { onUnknown }: ReadOptions): Phen
 /** The lowest and highest of the values that are known. */
 export function extremes(values: (number | undefined)[]): { min?: number; max?: number } {
   const known = values.filter((value) => value !== undefined);
-  return known.length > 0 ? { min: Math.min(...known), max: Math.max(...known) } : {};
+  if (known.length === 0) return {};
+  // Spreading a long list into Math.min would overflow the stack.
+  return {
+    min: known.reduce((a, b) => Math.min(a, b)),
+    max: known.reduce((a, b) => Math.max(a, b)),
+  };
 }

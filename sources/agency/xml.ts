@@ -7,6 +7,9 @@ export type XmlElement = TNode;
 /** The text of each direct child that has any, by the child's name. */
 export type Fields = Map<string, string>;
 
+/** Far above any real text. A longer one is missing. */
+const LONGEST_FIELD = 10_000;
+
 function malformed(message: string): FeedError {
   return new FeedError('malformed', message);
 }
@@ -19,7 +22,7 @@ export function readRoot(reply: string, name: string): XmlElement {
   if (start < 0 || reply.includes('<script') || reply.includes('<style')) {
     throw malformed(`the reply is not the <${name}> feed`);
   }
-  const end = reply.lastIndexOf(`</${name}>`);
+  const end = reply.lastIndexOf(`</${name}`);
   if (end < 0) throw malformed(`the reply is cut short: </${name}> is missing`);
 
   try {
@@ -44,12 +47,22 @@ export function childrenNamed(parent: XmlElement | undefined, name: string): Xml
   );
 }
 
+/** Markup inside a text parts it as a space does, so that "1<br/>2" is neither 1 nor 12. */
+function joinedText({ children }: XmlElement): string {
+  return children
+    .flatMap((child) => (typeof child === 'string' ? child : child.children))
+    .filter((piece) => typeof piece === 'string')
+    .join(' ');
+}
+
 export function fieldsOf(parent: XmlElement | undefined): Fields {
   const fields: Fields = new Map();
   for (const child of parent?.children ?? []) {
     if (typeof child === 'string') continue;
-    const text = child.children[0];
-    if (typeof text === 'string') fields.set(child.tagName, text.trim());
+    const first = child.children[0];
+    if (typeof first !== 'string') continue;
+    const text = child.children.length === 1 ? first : joinedText(child);
+    if (text.length <= LONGEST_FIELD) fields.set(child.tagName, text.trim());
   }
   return fields;
 }

@@ -159,9 +159,10 @@ describe('fetching', () => {
     expect(readings).toHaveLength(name.includes('three') ? 3 : 1);
   });
 
-  test('null ids are pointed out', () => {
+  test('null ids are pointed out, and their zeros are not taken for clean air', () => {
     const onUnknown = jest.fn();
-    read(readCapture('air/2026-05-31-with-resolution.json'), NOW, onUnknown);
+    const readings = read(readCapture('air/2026-05-31-with-resolution.json'), NOW, onUnknown);
+    expect(readings.map(({ pm10 }) => pm10)).toEqual([3.5, 14.1, 10, 3.5]);
     expect(onUnknown.mock.calls).toEqual([['row id', 'null']]);
   });
 

@@ -14,12 +14,16 @@ import { fromTallinn } from '@/weather/time';
 import { FeedError } from '../feedError';
 import { parseJson } from '../json';
 import { jsonField, jsonNumber } from '../jsonFields';
+import { limited } from '../rowLimit';
 import type { ReadOptions } from '../source';
 
 export const INDICATORS: Record<Pollutant, number> = { pm25: 23, pm10: 21, no2: 3, o3: 6 };
 
 const id = v.nonOptional(jsonNumber([0, Number.MAX_SAFE_INTEGER]));
-const wallTime = jsonField((text) => fromTallinn(text.slice(0, 10), text.slice(11)) || undefined);
+const wallTime = jsonField((text) => {
+  const time = fromTallinn(text.slice(0, 10), text.slice(11));
+  return time >= LIMITS.epochMs[0] ? time : undefined;
+});
 
 const RowSchema = v.object({
   id: v.optional(v.unknown()),
@@ -35,14 +39,15 @@ export type StationMeasurement = Measurement & { stationId: string };
 export function readMeasurements(reply: string, options: ReadOptions): StationMeasurement[] {
   const what = 'a list of air measurements';
   const list = parseJson(v.array(v.unknown()), reply, what);
-  const rows = validRows(RowSchema, list);
+  const rows = validRows(RowSchema, limited(list));
   if (rows.length === 0 && list.length > 0) {
     throw new FeedError('malformed', `the reply is not ${what} with stations and valid times`);
   }
   // Averaged replies have these, along with zeros as padding and gases in another unit.
   if (rows.some((row) => row.id === null)) options.onUnknown?.('row id', 'null');
+  const unpadded = rows.filter((row) => row.id !== null || row.value !== 0);
 
-  return rows.flatMap(({ station, indicator, measured, value }) => {
+  return unpadded.flatMap(({ station, indicator, measured, value }) => {
     const pollutant = POLLUTANTS.find((candidate) => INDICATORS[candidate] === indicator);
     if (!pollutant || value === undefined || measured > options.now) return [];
     return {

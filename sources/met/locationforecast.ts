@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 
-import { instant, validRows } from '@/weather/fields';
+import { validRows } from '@/weather/fields';
 import type { HourlyForecast, HourlyPoint } from '@/weather/hourly';
 import { readSymbol } from '@/weather/hourlySymbols';
 import { LIMITS } from '@/weather/limits';
 
 import { FeedError } from '../feedError';
-import { parseJson } from '../json';
+import { parseJson, timestamp } from '../json';
 import { jsonField, jsonNumber } from '../jsonFields';
+import { limited } from '../rowLimit';
 import type { ReadOptions } from '../source';
 
 /** A part that is absent or damaged is missing, and costs nothing else. */
@@ -16,9 +17,6 @@ function maybe<Output>(
 ): v.GenericSchema<unknown, Output | undefined> {
   return v.fallback(v.optional(schema), undefined);
 }
-
-/** A time without its zone would be read in the device's. */
-const timestamp = v.pipe(v.string(), v.trim(), v.isoTimestamp(), instant);
 
 const ReplySchema = v.object({
   properties: v.object({
@@ -53,7 +51,7 @@ export function readLocationforecast(
   const { meta, timeseries } = parseJson(ReplySchema, reply, 'a MET Norway forecast').properties;
   const byTime = new Map<number, HourlyPoint>();
 
-  for (const { time, data } of validRows(HourSchema, timeseries)) {
+  for (const { time, data } of validRows(HourSchema, limited(timeseries))) {
     const symbol = data.next_1_hours.summary?.symbol_code;
     if (symbol && !readSymbol(symbol)) onUnknown?.('symbol', symbol);
     byTime.set(Date.parse(time), {

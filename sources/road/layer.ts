@@ -8,6 +8,9 @@ import { readNumber } from '../agency/values';
 import { FeedError } from '../feedError';
 import { parseJson } from '../json';
 import { jsonField, jsonNumber, jsonText } from '../jsonFields';
+import { limited } from '../rowLimit';
+
+const ACROSS_ESTONIA_KM = [0, 400] as const;
 
 const size = jsonNumber([0, 10_000_000]);
 const code = jsonField((text) => text.toUpperCase().replace(/[ -]/g, '_'));
@@ -29,7 +32,7 @@ const FeatureSchema = v.object({
     road_status_aggregate: code,
     closest_weather_station: name,
     weather_time: time,
-    distance: size,
+    distance: jsonNumber(ACROSS_ESTONIA_KM),
     image_path: jsonText(),
     image_time: time,
   }),
@@ -54,5 +57,5 @@ export function readLayer(reply: string): Feature[] {
   if (layer.exceededTransferLimit) {
     throw new FeedError('malformed', 'the provider cut the list short');
   }
-  return validRows(FeatureSchema, layer.features);
+  return validRows(FeatureSchema, limited(layer.features));
 }
