@@ -41,6 +41,7 @@ async function start() {
 }
 
 beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(NOON + 1000 * DAY);
   mockDisk = new Map();
   mockBroken = undefined;
   mockWrites = 0;
@@ -143,4 +144,13 @@ describe('a fetch of the observations', () => {
     mockBroken = 'hangs';
     expect((await (await start()).observationsQuery.queryFn()).length).toBeGreaterThan(50);
   });
+});
+
+test("a reading stamped days ahead does not take the place of last year's", async () => {
+  const app = await start();
+  const lastYear = at('ahja', NOON - 365 * DAY, 1);
+  favour('ahja');
+  Date.now.mockReturnValue(NOON);
+  await app.recordHistory([lastYear, at('ahja', NOON + 5 * DAY, 2)]);
+  expect(await app.readHistory('ahja', [NOON - 365 * DAY, NOON + 5 * DAY])).toEqual([lastYear]);
 });

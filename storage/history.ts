@@ -3,6 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import * as v from 'valibot';
 
 import { type PastTemperature, utcDay } from '@/weather/comparisons';
+import { isFarAhead } from '@/weather/freshness';
 import type { Observation } from '@/weather/observation';
 import { round } from '@/weather/units';
 
@@ -53,7 +54,10 @@ async function addToSheet(day: number, observations: Observation[]): Promise<voi
 
 async function recordFavourites(observations: Observation[]): Promise<void> {
   await favourites.load();
-  const wanted = observations.filter(({ stationId }) => isFavourite(stationId));
+  // In the ring, a day that has not come would take the place of one that is still needed.
+  const wanted = observations.filter(
+    ({ stationId, measuredAt }) => isFavourite(stationId) && !isFarAhead(measuredAt, Date.now()),
+  );
   for (const day of new Set(wanted.map(({ measuredAt }) => utcDay(Date.parse(measuredAt))))) {
     await addToSheet(day, wanted);
   }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { instant, maybeNumber } from './fields';
-import { ageInMinutes } from './freshness';
+import { isWithin } from './freshness';
 
 export const POLLUTANTS = ['pm25', 'pm10', 'no2', 'o3'] as const;
 /** From best to worst. */
@@ -40,7 +40,7 @@ const LOWER_BOUNDS: Record<Pollutant, number[]> = {
 const FRESH_MINUTES = 180;
 
 const isFresh = (measuredAt: string, at: number): boolean =>
-  ageInMinutes(measuredAt, at) <= FRESH_MINUTES;
+  isWithin(FRESH_MINUTES, measuredAt, at);
 
 const stepOf = ({ pollutant, value }: Measurement): number =>
   LOWER_BOUNDS[pollutant].filter((bound) => value >= bound).length;

@@ -1,12 +1,12 @@
 import { placeName } from '@/i18n/names';
 import { formatTemperature } from '@/i18n/numbers';
-import { ageInMinutes } from '@/weather/freshness';
+import { isWithin } from '@/weather/freshness';
 import { inTallinn } from '@/weather/time';
 
 import type { Alert, Rule, Situation } from './rule';
 import { dataTime, lines } from './wording';
 
-const OLD_AT_MINUTES = 60;
+const FRESH_MINUTES = 59;
 
 function isMorning(now: number): boolean {
   const { clock } = inTallinn(now);
@@ -17,7 +17,7 @@ function due({ road: reading, locale, now }: Situation): Alert[] {
   if (!reading || !isMorning(now)) return [];
   const { stationId, condition, measuredAt, surfaceTempC, airTempC } = reading;
   if (condition !== 'ice' && condition !== 'slippery') return [];
-  if (ageInMinutes(measuredAt, now) >= OLD_AT_MINUTES) return [];
+  if (!isWithin(FRESH_MINUTES, measuredAt, now)) return [];
 
   const title = locale.t(`alerts.road.${condition}`, { station: placeName(locale, stationId) });
   const body = lines(
