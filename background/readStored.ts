@@ -2,7 +2,7 @@ import { localeFor } from '@/i18n';
 import { airQuery } from '@/storage/feeds/air';
 import { forecastQuery } from '@/storage/feeds/forecast';
 import { roadQuery } from '@/storage/feeds/road';
-import { warningsQuery } from '@/storage/feeds/warnings';
+import { unreadAreasQuery, warningsQuery } from '@/storage/feeds/warnings';
 import { homeStations } from '@/storage/homeStations';
 import { queryClient } from '@/storage/queryClient';
 import { settings } from '@/storage/settings';
@@ -32,6 +32,7 @@ export function readStored(): Omit<Situation, 'now' | 'sent'> {
       rows: warnings.data,
       checkedAt: new Date(warnings.dataUpdatedAt).toISOString(),
       failedSince: warnings.status === 'error',
+      unreadAreas: queryClient.getQueryData(unreadAreasQuery.queryKey) ?? [],
     },
     road: homeRoadReading(),
     air: queryClient.getQueryData(airQuery(nearestAirId).queryKey)?.[0],

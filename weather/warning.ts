@@ -87,13 +87,21 @@ export function isInForce({ validFrom, validTo }: WarningWindow, now: number): b
   return Date.parse(validFrom) <= now && now < Date.parse(validTo);
 }
 
+function areasOf({ counties, seaWarnings }: WarningScope): readonly Area[] {
+  return seaWarnings ? [...counties, ...WATERS] : counties;
+}
+
+export function watchesAnyOf(scope: WarningScope, areas: readonly Area[]): boolean {
+  return areasOf(scope).some((area) => areas.includes(area));
+}
+
 /** Those that have not ended: the highest level first, then land before water, then by start. */
 export function warningsFor(
   warnings: readonly Warning[],
-  { counties, seaWarnings }: WarningScope,
+  scope: WarningScope,
   now: number,
 ): Warning[] {
-  const wanted = new Set<Area>(seaWarnings ? [...counties, ...WATERS] : counties);
+  const wanted = new Set(areasOf(scope));
   return warnings
     .filter(({ area, validTo }) => wanted.has(area) && now < Date.parse(validTo))
     .sort(

@@ -6,7 +6,7 @@ import { formatTemperature } from '@/i18n/numbers';
 import { datedWarningWindow, warningAreas, warningType } from '@/i18n/warningWords';
 import { type ForecastDay, halfDay, type Period, PERIOD_ENDS } from '@/weather/forecast';
 import { fromTallinn, inTallinn, shiftDate } from '@/weather/time';
-import { warningsFor } from '@/weather/warning';
+import { warningsFor, watchesAnyOf } from '@/weather/warning';
 
 import { type Alert, freshForecast, type Rule, type Situation } from './rule';
 import { headsOf, warning, warningsAreChecked, watchesAnyArea } from './warning';
@@ -47,7 +47,10 @@ function warningsCaveat(situation: Situation, listed: boolean, shownAt: number):
   const { warnings, settings, locale, now } = situation;
   if (!watchesAnyArea(settings)) return [];
   const booked = shownAt > now;
-  if (!booked && warningsAreChecked(situation)) return listed ? [] : [locale.t('warnings.none')];
+  if (!booked && warnings && warningsAreChecked(situation)) {
+    if (watchesAnyOf(settings, warnings.unreadAreas)) return [locale.t('warnings.unread')];
+    return listed ? [] : [locale.t('warnings.none')];
+  }
   return [
     ...(listed && warnings ? [dataTime(locale, 'warnings', warnings.checkedAt, shownAt)] : []),
     locale.t(`alerts.morning.${booked ? 'openForWarnings' : 'unchecked'}`),

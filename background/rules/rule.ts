@@ -7,7 +7,7 @@ import type { RunSource } from '@/storage/workLog';
 import type { AirReading } from '@/weather/air';
 import type { ForecastDay, Place } from '@/weather/forecast';
 import type { RoadReading } from '@/weather/road';
-import type { Warning } from '@/weather/warning';
+import type { Area, Warning } from '@/weather/warning';
 
 /** All that a rule may look at. The data is the last good reply, however old. */
 export interface Situation {
@@ -17,7 +17,7 @@ export interface Situation {
   /** The forecast's place that is nearest to the user's weather station. */
   place?: Place;
   forecast: ForecastDay[];
-  warnings?: { rows: Warning[]; checkedAt: string; failedSince: boolean };
+  warnings?: { rows: Warning[]; checkedAt: string; failedSince: boolean; unreadAreas: Area[] };
   /** Of the user's own stations. */
   road?: RoadReading;
   air?: AirReading;

@@ -104,6 +104,20 @@ describe('the summary', () => {
     );
   });
 
+  test('gives no all-clear on a morning when a warning has an unknown area', async () => {
+    const phone = new TestPhone(on, { warningLevel: 1, warningCounty: 'voru' });
+    const working = phone.fetch.bind(phone);
+    phone.fetch = async (url) =>
+      new Response((await (await working(url)).text()).replaceAll('"87"', '"87,784"'));
+    await phone.run('01-07 07:05');
+    phone.fetch = working;
+    await phone.run('01-08 07:05');
+    expect(phone.texts.map((text) => text.match(/.*warnings.*/g))).toEqual([
+      ['Some warnings could not be read. They may apply to your area.'],
+      ['No active warnings for your counties.'],
+    ]);
+  });
+
   test('comes as booked when no run is in time, dated and with no all-clear', async () => {
     const phone = await atBedtime();
     phone.kill();
@@ -305,4 +319,14 @@ test.each([
   await phone.run('04-15 18:00');
   expect(phone.texts).toEqual(expect.arrayContaining(patterns.map(expect.stringMatching)));
   expect(phone.texts.join()).not.toMatch(/{{|undefined|NaN|alerts\./);
+});
+
+test.each([
+  [5, ['road 07:05', 'air 07:05']],
+  [3 * 1440, []],
+])('ice and poor air stamped %d minutes ahead give %j', async (minutes, expected) => {
+  const scenario = { roadCondition: 'ice', pm25: 60, ageMinutes: -minutes };
+  const phone = new TestPhone({ roadOn: true, airOn: true }, scenario);
+  await phone.run('01-07 07:05');
+  expect(phone.arrived).toEqual(expected);
 });

@@ -19,7 +19,8 @@ import { COUNTIES } from '@/weather/counties';
 import { currentWarnings, type MergedWarning, type WarningScope } from '@/weather/warning';
 
 import { NoneInForce } from './NoneInForce';
-import { useHomeScope, useWarnings, type WarningsFeed } from './useWarnings';
+import { Unread } from './Unread';
+import { useHomeScope, useUnreadWarning, useWarnings, type WarningsFeed } from './useWarnings';
 import { WarningCard } from './WarningCard';
 
 function ChooseCounties(): ReactNode {
@@ -51,6 +52,7 @@ function Warnings({ scope, hasHome }: { scope: WarningScope; hasHome: boolean })
   const { t } = useLocale();
   const now = useMinute();
   const feed = useWarnings();
+  const unread = useUnreadWarning(scope);
   const { active, upcoming } = currentWarnings(feed.rows ?? [], scope, now);
   const card = (warning: MergedWarning): ReactNode => (
     <WarningCard key={warning.key} warning={warning} now={now} />
@@ -61,9 +63,9 @@ function Warnings({ scope, hasHome }: { scope: WarningScope; hasHome: boolean })
       <PinnedBanner feed={feed} />
       <FeedScroll feed={feed}>
         <Subtitle scope={scope} feed={feed} />
-        {active.length > 0 ? (
-          <View style={styles.active}>{active.map(card)}</View>
-        ) : (
+        {active.length > 0 && <View style={styles.active}>{active.map(card)}</View>}
+        {unread && <Unread />}
+        {active.length === 0 && !unread && (
           <NoneInForce feed={feed} hasHome={hasHome} alone={upcoming.length === 0} />
         )}
         {upcoming.length > 0 && (

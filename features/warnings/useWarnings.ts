@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { type Feed, useFeed, WATCH_ONLY } from '@/hooks/useFeed';
 import { useMinute } from '@/hooks/useMinute';
 import { useSetting } from '@/hooks/useSetting';
-import { warningsQuery } from '@/storage/feeds/warnings';
+import { unreadAreasQuery, warningsQuery } from '@/storage/feeds/warnings';
 import {
   currentWarnings,
   type MergedWarning,
   type Warning,
   type WarningScope,
+  watchesAnyOf,
 } from '@/weather/warning';
 
 export interface WarningsFeed extends Feed<Warning> {
@@ -33,6 +34,11 @@ export function useWarnings(): WarningsFeed {
 
   if (!isStale && !feed.staleness) return { ...feed, checkedAt, knowledge: 'certain' };
   return { ...feed, checkedAt, knowledge: isFetching && !isError ? 'awaited' : 'unknown' };
+}
+
+/** Whether a warning that could not be read may belong to this scope. */
+export function useUnreadWarning(scope: WarningScope): boolean {
+  return watchesAnyOf(scope, useQuery(unreadAreasQuery).data ?? []);
 }
 
 export function useHomeScope(): WarningScope {

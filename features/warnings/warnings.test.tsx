@@ -4,12 +4,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 
 import { HAZARD_COLOURS } from '@/components/theme';
+import { warningsHtml } from '@/dev/standIn/warnings';
 import { WARNINGS_URL } from '@/sources/agency/warnings';
 import { queryClient } from '@/storage/queryClient';
 import { changeSettings } from '@/storage/settings';
 import { open, phone, press, settle } from '@/test/renderApp';
 
 const ALL_CLEAR = 'No active warnings for your counties.';
+const UNREAD = 'Some warnings could not be read. They may apply to your area.';
 const UNCHECKED = /warnings could not be checked/;
 
 const requests = () => fetch.mock.calls.filter(([url]) => url === WARNINGS_URL).length;
@@ -51,6 +53,23 @@ test('a failed pull takes the all-clear away', async () => {
   await settle();
   expect(screen.getByText(UNCHECKED)).toBeVisible();
   expect(screen.queryByText(ALL_CLEAR)).toBeNull();
+});
+
+test.each([
+  ['tartu', [ALL_CLEAR]],
+  ['harju', [UNREAD]],
+  ['voru', ['Wind', UNREAD]],
+])('an unreadable warning for Harju and Võru leaves %s with %j', async (county, texts) => {
+  const page = warningsHtml(Date.now(), { warningLevel: 1, warningCounty: 'voru' });
+  const damaged = page.replace('"ROWS":[', '$&{"region_ids":"37,87"},');
+  fetch.mockImplementation(async () => ({
+    ok: true,
+    headers: new Headers(),
+    text: async () => damaged,
+  }));
+  changeSettings({ counties: [county] });
+  await open('/warnings');
+  expect(['Wind', UNREAD, ALL_CLEAR].filter((text) => screen.queryByText(text))).toEqual(texts);
 });
 
 test('the all-clear goes and returns with the network', async () => {

@@ -2,6 +2,8 @@ export const warnings = {
   title: 'Warnings',
   none: 'No active warnings for your counties.',
   unchecked: "The Environment Agency's warnings could not be checked.",
+  unread: 'Some warnings could not be read. They may apply to your area.',
+  openSite: "Agency's website",
   noCounties: 'Choose your home counties to see their warnings.',
   chooseCounties: 'Choose counties',
   counties_one: '{{count}}\u00a0county',

@@ -5,6 +5,8 @@ export const warnings: Translation<typeof english> = {
   title: 'Hoiatused',
   none: 'Sinu maakondades kehtivaid hoiatusi ei ole.',
   unchecked: 'Keskkonnaagentuuri hoiatusi ei õnnestunud kontrollida.',
+  unread: 'Osa hoiatusi ei õnnestunud lugeda. Need võivad kehtida ka sinu piirkonnas.',
+  openSite: 'Agentuuri veebileht',
   noCounties: 'Hoiatuste nägemiseks vali oma kodumaakonnad.',
   chooseCounties: 'Vali maakonnad',
   counties_one: '{{count}}\u00a0maakond',

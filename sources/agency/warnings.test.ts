@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { hasCaptures, readCapture } from '@/test/captures';
-import { isInForce } from '@/weather/warning';
+import { AREAS, isInForce } from '@/weather/warning';
 
 import { parseWarnings, WARNINGS_URL, warningSources } from './warnings';
 
@@ -120,6 +120,28 @@ describe.each([
   test('is no all-clear when it is the only one', () => {
     expect(() => parse(pageOf(damage))).toThrow('none of the warnings in the reply can be read');
   });
+});
+
+test.each([
+  ['nothing wrong', day({}), []],
+  ['a draft for an unknown area', day({ status: 'DRAFT', region_ids: '1' }), []],
+  ['an unknown level', day({ region_ids: '68,99993', warning_level: '4' }), ['parnu', 'peipsi']],
+  ['an end at its start', day({ region_ids: '68', expires: ROW.onset }), ['parnu']],
+  ['an unknown area', day({ region_ids: '68,784' }), AREAS],
+  ['no area', day({ region_ids: ' , ' }), AREAS],
+  ['its areas in another shape', day({ region_ids: [68] }), AREAS],
+  ['a warning in another shape', { DATA: { 8: {} } }, AREAS],
+  ['another shape', 'error', AREAS],
+])('a day with %s takes the all-clear from the areas that it may cover', (_, next, areas) => {
+  const unread = [];
+  const options = { now, onUnread: (more) => unread.push(...more) };
+  const records = parseWarnings(page({ '2027-01-07': day({}), '2027-01-08': next }), options);
+  expect(records[0]).toMatchObject({ id: '7', area: 'harju' });
+  expect(unread).toEqual(areas);
+});
+
+test('a warning under a damaged date is kept', () => {
+  expect(parse(page({ '2027-01-7': day({}), '2027-01-08': [] }))).toEqual(parse(pageOf({})));
 });
 
 test.each([

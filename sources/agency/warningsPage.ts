@@ -4,6 +4,7 @@ import { isCalendarDate } from '@/weather/time';
 
 import { FeedError } from '../feedError';
 import { parseJson } from '../json';
+import { limited } from '../rowLimit';
 
 const ASSIGNMENT = /["']warningsData["']\s*\]\s*=\s*\{/;
 
@@ -59,5 +60,9 @@ export function readWarningsPage(reply: string): WarningsPage {
   const days = parseJson(DaysSchema, dataIn(reply), 'warnings by date');
   const dates = Object.keys(days).filter(isCalendarDate);
   if (dates.length === 0) throw new FeedError('malformed', 'the reply covers no date');
-  return { dates, rows: dates.flatMap((date) => days[date]) };
+  // A day under a damaged date still has its warnings. Any other field beside the dates has none.
+  const rows = Object.entries(days).flatMap(([key, day]) =>
+    day !== UNREADABLE || isCalendarDate(key) ? day : [],
+  );
+  return { dates, rows: limited(rows) };
 }
