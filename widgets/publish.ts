@@ -41,10 +41,10 @@ export async function lastSnapshot(): Promise<Snapshot> {
 }
 
 /** The cache could not be read, and no refresh has succeeded since. */
-function wouldLoseReadings(facts: Facts | undefined): boolean {
+function wouldLoseReadings(facts: Facts | undefined, lastIsKnown: boolean): boolean {
   if (!facts || facts.observations || facts.road) return false;
   const last = stored.get()?.content;
-  return Boolean(last?.weather.stamp ?? last?.road.stamp);
+  return !lastIsKnown || Boolean(last?.weather.stamp ?? last?.road.stamp);
 }
 
 /** Unknown at each start, when a new release may draw the same snapshot in a new way. */
@@ -54,9 +54,10 @@ let queue: Promise<unknown> = Promise.resolve();
 /** Stores a new snapshot and hands it over, unless the widgets have it already. */
 export function publish(handOver: (snapshot: Snapshot) => Promise<void>): Promise<void> {
   const turn = queue.then(async () => {
-    await Promise.all([openStorage(), stored.load()]);
+    // An unreadable snapshot must not freeze the widgets.
+    const [[last]] = await Promise.all([Promise.allSettled([stored.load()]), openStorage()]);
     const facts = knownFacts();
-    if (wouldLoseReadings(facts)) return;
+    if (wouldLoseReadings(facts, last.status === 'fulfilled')) return;
 
     const snapshot = writeSnapshot(settings.get(), facts, Date.now());
     const text = JSON.stringify(snapshot);

@@ -30,6 +30,7 @@ function compile(): NonNullable<typeof program> {
 export class Phone {
   now = 0;
   scenario: Scenario = {};
+  languageCode: string | null = null;
   disk = new Map<string, string>();
   notifications = new NotificationSystem(() => this.now);
   requests: { feed?: string; bytes: number }[] = [];
@@ -112,7 +113,7 @@ export class Phone {
         getItem: (key: string) => this.disk.get(key) ?? null,
         setItem: (key: string, value: string) => void this.disk.set(key, value),
       }),
-      'expo-localization': { getLocales: () => [] },
+      'expo-localization': { getLocales: () => [{ languageCode: this.languageCode }] },
       'expo-notifications': native(this.notifications.module),
       'react-native': { Platform: { OS: 'android' } },
     };
