@@ -158,7 +158,7 @@ test('11. offline', async ({ app, page }) => {
 });
 
 test('12. empty warnings', async ({ app }) => {
-  await app.open('/', { settings: HOME });
+  await app.open('/', { settings: { counties: ['harju', 'parnu'] } });
   await app.role('tab', 'Warnings').click();
   await expect(app.text('No active warnings for your counties.')).toBeVisible();
   await expect(app.text(/^Harju, Pärnu\s· checked\s14:3\d$/)).toBeVisible();

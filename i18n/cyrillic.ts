@@ -15,8 +15,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/je/g, 'е'],
 ];
 
-const LATIN = 'abcdefghijklmnoprsšzžtuvwõäöüy';
-const CYRILLIC = 'абцдефгхийклмнопрсшзжтуввыяёюи';
+const LATIN = 'abcdefghijklmnoprsšzžtuvwõäöüyqx';
+const CYRILLIC = 'абцдефгхийклмнопрсшзжтуввыяёюикх';
 
 function spell(word: string): string {
   return SPELLINGS.reduce(

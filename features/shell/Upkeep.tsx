@@ -20,6 +20,12 @@ const SCREENS: Record<AlertKind, string> = {
   air: '/air',
 };
 
+const KEEP_FRESH = {
+  notifyOnChangeProps: [],
+  // With nothing stored, the first screen has already asked.
+  retryOnMount: false,
+};
+
 const openScreenOf = (kind: AlertKind): void => openTab(SCREENS[kind]);
 
 /** The open app's work that no screen owns. */
@@ -27,9 +33,9 @@ export function Upkeep(): null {
   const onboarded = useSetting('onboarded');
 
   // These stay fresh whichever screen is open, so they are there when the network is not.
-  useQuery({ ...observationsQuery, notifyOnChangeProps: [] });
-  useQuery({ ...forecastQuery, notifyOnChangeProps: [] });
-  useQuery({ ...warningsQuery, notifyOnChangeProps: [] });
+  useQuery({ ...observationsQuery, ...KEEP_FRESH });
+  useQuery({ ...forecastQuery, ...KEEP_FRESH });
+  useQuery({ ...warningsQuery, ...KEEP_FRESH });
 
   useEffect(() => preload(), []);
   useEffect(() => (onboarded ? tray.listen(openScreenOf) : undefined), [onboarded]);

@@ -15,7 +15,8 @@ import type { Station } from '@/weather/stations';
 import { FavouriteRow } from './FavouriteRow';
 import { useTemperatures } from './useTemperatures';
 
-const TRAILING_PRESS_MS = 150;
+/** Long enough for a slow phone. The next touch ends the wait at once. */
+const TRAILING_PRESS_MS = 2000;
 
 interface Props {
   scrollRef: AnimatedRef<ScrollView>;
@@ -32,10 +33,15 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
   const toggleMoves = (id: string): void => setUnfoldedId((open) => (open === id ? undefined : id));
 
   // A drag or swipe can end in a press, which must not count as a tap.
-  const inGesture = useRef(false);
+  const deafUntil = useRef(0);
+  const inGesture = (): boolean => Date.now() < deafUntil.current;
   function trackGesture(underWay: boolean): void {
-    if (underWay) inGesture.current = true;
-    else setTimeout(() => (inGesture.current = false), TRAILING_PRESS_MS);
+    if (underWay) deafUntil.current = Infinity;
+    else if (inGesture()) deafUntil.current = Date.now() + TRAILING_PRESS_MS;
+  }
+  function noteTouch(): boolean {
+    deafUntil.current = 0;
+    return false;
   }
 
   return (
@@ -44,7 +50,7 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
         {t('stations.favourites', { used: stations.length, limit: FAVOURITE_LIMIT })}
       </SectionLabel>
       {stations.length === 0 && <Text>{t('stations.noFavourites')}</Text>}
-      <View style={{ marginHorizontal: -gutter }}>
+      <View style={{ marginHorizontal: -gutter }} onStartShouldSetResponderCapture={noteTouch}>
         <Sortable.Grid
           data={stations}
           customHandle
@@ -74,8 +80,8 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
               position={index}
               last={index === stations.length - 1}
               unfolded={station.id === unfoldedId}
-              onHandlePress={() => inGesture.current || toggleMoves(station.id)}
-              onOpen={() => inGesture.current || onOpen(station)}
+              onHandlePress={() => inGesture() || toggleMoves(station.id)}
+              onOpen={() => inGesture() || onOpen(station)}
               onSwipe={trackGesture}
             />
           )}
