@@ -132,3 +132,10 @@ test('a failed save is shown, and can be repeated', async ({ app, page }) => {
   await expect(app.role('alert')).toHaveCount(0);
   expect(await app.favouriteIds()).toEqual(['tallinn-harku', 'ahja']);
 });
+
+test('data dated in the future is not shown as fresh', async ({ app }) => {
+  app.scenario = { ageMinutes: -600 };
+  await app.open('/road');
+  await expect(app.role('alert')).toHaveText(/^This data is dated in the future/);
+  await expect(app.text(/^Measured .* in\sthe\sfuture$/)).toBeVisible();
+});

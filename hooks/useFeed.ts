@@ -4,12 +4,12 @@ import { useSyncExternalStore } from 'react';
 import { forecastQuery } from '@/storage/feeds/forecast';
 import { observationsQuery } from '@/storage/feeds/observations';
 import type { ForecastDay } from '@/weather/forecast';
-import { isOld } from '@/weather/freshness';
+import { isFarAhead, isOld } from '@/weather/freshness';
 import type { Observation } from '@/weather/observation';
 
 import { useMinute } from './useMinute';
 
-export type Staleness = 'offline' | 'failed' | 'old';
+export type Staleness = 'offline' | 'failed' | 'old' | 'ahead';
 
 export interface Feed<Row> {
   /** The last good reply, however old. */
@@ -42,7 +42,8 @@ export function useFeed<Row>(
     if (!online) return 'offline';
     if (isError) return 'failed';
     const time = timeOf(rows);
-    return time && isOld(time, now) ? 'old' : undefined;
+    if (!time || !isOld(time, now)) return undefined;
+    return isFarAhead(time, now) ? 'ahead' : 'old';
   }
 
   return {

@@ -1,4 +1,4 @@
-import { ageInMinutes } from '@/weather/freshness';
+import { ageInMinutes, isFarAhead } from '@/weather/freshness';
 import { inTallinn, middayOf, shiftDate } from '@/weather/time';
 
 import type { Locale } from '.';
@@ -74,6 +74,7 @@ export function formatMoment(
 }
 
 export function formatAge({ t }: Locale, instant: string, now: number): string {
+  if (isFarAhead(instant, now)) return t('time.ahead');
   const minutes = ageInMinutes(instant, now);
   const hours = Math.floor(minutes / 60);
   if (minutes === 0) return t('time.justNow');

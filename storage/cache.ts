@@ -9,7 +9,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
 
-import { validRows } from '@/weather/fields';
+import { numberWithin, validRows } from '@/weather/fields';
+import { LIMITS } from '@/weather/limits';
 
 import type { CacheRules } from './cacheRule';
 import { airCache } from './feeds/air';
@@ -35,11 +36,23 @@ const RULES: CacheRules = {
 // The stored shape is the app's own, so that an upgrade of the query library cannot change it.
 const EntrySchema = v.object({
   key: v.tupleWithRest([v.picklist(Object.keys(RULES))], v.string()),
-  updatedAt: v.number(),
+  updatedAt: numberWithin(LIMITS.epochMs),
   rows: v.unknown(),
 });
 
 type Entry = v.InferOutput<typeof EntrySchema>;
+
+/** In characters, of three bytes at most: Android cannot read back a value of 2 MB. */
+const ROOM = 650_000;
+
+/** A usual cache takes a fifth of the room. An outsized reply stays in memory only. */
+function packWithinRoom(entries: object[]): string {
+  const text = pack(entries);
+  if (text.length <= ROOM) return text;
+  const sizes = entries.map((entry) => JSON.stringify(entry).length);
+  const largest = sizes.indexOf(Math.max(...sizes));
+  return packWithinRoom(entries.filter((_, index) => index !== largest));
+}
 
 function serialize({ clientState: { queries } }: PersistedClient): string {
   const kept = Object.entries(RULES).flatMap(([name, { keep = 1 }]) =>
@@ -48,7 +61,7 @@ function serialize({ clientState: { queries } }: PersistedClient): string {
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
       .slice(0, keep),
   );
-  return pack(
+  return packWithinRoom(
     kept.map(({ queryKey, state }) => ({
       key: queryKey,
       updatedAt: state.dataUpdatedAt,

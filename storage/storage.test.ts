@@ -179,6 +179,16 @@ test('a full disk loses nothing, and holds back only the alerts until there is r
   expect(await contents(await launch(phone))).toEqual(inMemory);
 });
 
+test('an outsized reply stays in memory, and the rest of the cache on the device', async () => {
+  const app = await launch(phone);
+  app.queryClient.setQueryData(['road'], ['ä'.repeat(1_100_000)]);
+  await settle();
+  const names = (entries) => entries.map(({ key }) => key[0]).sort();
+  expect(names(stored('selge.cache'))).toEqual(
+    names(versionOne['selge.cache'].data).filter((name) => name !== 'road'),
+  );
+});
+
 test('a damaged field or row costs only itself', async () => {
   const settings = stored('selge.settings');
   const [observations, forecast] = stored('selge.cache');

@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+import type { Limits } from './limits';
 import { PHENOMENA } from './phenomena';
 import { isCalendarDate } from './time';
 
 // The kinds of field that the data model is made of.
 
+export const numberWithin = ([min, max]: Limits): v.GenericSchema<number> =>
+  v.custom((value) => typeof value === 'number' && value >= min && value <= max);
 export const maybeNumber = v.optional(v.number());
 export const maybePhenomenon = v.optional(v.picklist(PHENOMENA));
 export const calendarDate = v.pipe(v.string(), v.check(isCalendarDate));

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Hazard, HAZARD_INDENT } from '@/components/Hazard';
+import { openTab } from '@/components/navigation';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
@@ -12,13 +12,6 @@ import type { County } from '@/weather/counties';
 import { pressingWarnings } from '@/weather/warning';
 
 import { useWarnings } from './useWarnings';
-
-function openWarnings(county: County): void {
-  const href = `/warnings?county=${county}` as const;
-  // From a page above the tabs, `navigate` would stack a second set of them.
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
-}
 
 /** The county's gravest warning that is in force or about to be. */
 export function WarningLine({ county }: { county: County }): ReactNode {
@@ -36,7 +29,7 @@ export function WarningLine({ county }: { county: County }): ReactNode {
     <Tap
       role="link"
       label={t('warnings.spokenLine', { words: [headline, ...details].join('. ') })}
-      onPress={() => openWarnings(county)}
+      onPress={() => openTab(`/warnings?county=${county}`)}
       style={styles.line}
     >
       <Hazard level={warning.level}>

@@ -25,15 +25,15 @@ export function useWarnings(): WarningsFeed {
     ...WATCH_ONLY,
     // Leaves `isStale` to mark a stored reply, which may have lost a damaged row.
     staleTime: Infinity,
-    // A station's page that a link opens has no tabs behind it to refresh that reply.
-    refetchOnMount: ({ state }) => state.status === 'success',
   });
   const { data, dataUpdatedAt, isStale, isFetching, isError } = query;
   const checkedAt = data && new Date(dataUpdatedAt).toISOString();
   const feed = useFeed(query, () => checkedAt);
 
   if (!isStale && !feed.staleness) return { ...feed, checkedAt, knowledge: 'certain' };
-  return { ...feed, checkedAt, knowledge: isFetching && !isError ? 'awaited' : 'unknown' };
+  // A stored reply is refreshed as soon as the first screen is drawn.
+  const awaited = (isFetching || isStale) && !isError;
+  return { ...feed, checkedAt, knowledge: awaited ? 'awaited' : 'unknown' };
 }
 
 /** Whether a warning that could not be read may belong to this scope. */

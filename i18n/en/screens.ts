@@ -16,6 +16,7 @@ export const screens = {
     offline: 'Offline. Showing the last saved data.',
     failed: 'Could not update. Showing the last saved data.',
     old: 'This data is more than 90 minutes old.',
+    ahead: 'This data is dated in the future. Check the phone’s clock.',
     noObservations: "The Environment Agency's observations could not be loaded.",
     noForecast: "The Environment Agency's forecast could not be loaded.",
     unreadable: 'Your settings and favourites could not be read. They have not been changed.',

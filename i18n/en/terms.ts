@@ -65,6 +65,7 @@ export const terms = {
     checkedOn: 'checked {{date}}, {{clock}}',
     receivedToday: 'Received {{clock}}',
     receivedOn: 'Received {{date}}, {{clock}}',
+    ahead: 'in the future',
     justNow: 'just now',
     minutesAgo: '{{minutes}}\u00a0min ago',
     hoursAgo: '{{hours}}\u00a0h ago',

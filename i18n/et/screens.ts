@@ -19,6 +19,7 @@ export const screens: Translation<typeof english> = {
     offline: 'Ühendus puudub. Näed viimaseid andmeid.',
     failed: 'Uuendamine ebaõnnestus. Näed viimaseid andmeid.',
     old: 'Andmed on üle 90 minuti vanad.',
+    ahead: 'Andmete aeg on tulevikus. Kontrolli telefoni kella.',
     noObservations: 'Keskkonnaagentuuri vaatlusandmeid ei õnnestunud laadida.',
     noForecast: 'Keskkonnaagentuuri prognoosi ei õnnestunud laadida.',
     unreadable: 'Seadeid ja lemmikuid ei õnnestunud lugeda. Neid ei ole muudetud.',

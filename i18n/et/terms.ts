@@ -68,6 +68,7 @@ export const terms: Translation<typeof english> = {
     checkedOn: 'kontrollitud {{date}}, {{clock}}',
     receivedToday: 'Saadud {{clock}}',
     receivedOn: 'Saadud {{date}}, {{clock}}',
+    ahead: 'tulevikus',
     justNow: 'äsja',
     minutesAgo: '{{minutes}}\u00a0min tagasi',
     hoursAgo: '{{hours}}\u00a0h tagasi',

@@ -73,6 +73,7 @@ export const terms: Translation<typeof english> = {
     checkedOn: 'проверено: {{date}}, {{clock}}',
     receivedToday: 'Получен в {{clock}}',
     receivedOn: 'Получен: {{date}}, {{clock}}',
+    ahead: 'в будущем',
     justNow: 'только что',
     minutesAgo: '{{minutes}}\u00a0мин назад',
     hoursAgo: '{{hours}}\u00a0ч назад',
