@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,10 +13,8 @@ import { FAVOURITE_LIMIT, moveFavourite } from '@/storage/favourites';
 import type { Station } from '@/weather/stations';
 
 import { FavouriteRow } from './FavouriteRow';
+import { useGestureGuard } from './useGestureGuard';
 import { useTemperatures } from './useTemperatures';
-
-/** Long enough for a slow phone. The next touch ends the wait at once. */
-const TRAILING_PRESS_MS = 2000;
 
 interface Props {
   scrollRef: AnimatedRef<ScrollView>;
@@ -32,17 +30,7 @@ export function FavouriteList({ scrollRef, onOpen }: Props): ReactNode {
 
   const toggleMoves = (id: string): void => setUnfoldedId((open) => (open === id ? undefined : id));
 
-  // A drag or swipe can end in a press, which must not count as a tap.
-  const deafUntil = useRef(0);
-  const inGesture = (): boolean => Date.now() < deafUntil.current;
-  function trackGesture(underWay: boolean): void {
-    if (underWay) deafUntil.current = Infinity;
-    else if (inGesture()) deafUntil.current = Date.now() + TRAILING_PRESS_MS;
-  }
-  function noteTouch(): boolean {
-    deafUntil.current = 0;
-    return false;
-  }
+  const { inGesture, trackGesture, noteTouch } = useGestureGuard();
 
   return (
     <>
