@@ -1,12 +1,13 @@
 import { createContext, type PropsWithChildren, type ReactNode, use, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { PALETTES } from '@/design/tokens';
+import { FONT_NAMES, PALETTES } from '@/design/tokens';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useSetting } from '@/hooks/useSetting';
 
-export { FONT, HAZARD_COLOURS } from '@/design/tokens';
+export { HAZARD_COLOURS } from '@/design/tokens';
 
+export const FONT = Platform.OS === 'ios' ? FONT_NAMES.ios : FONT_NAMES.android;
 export const HERO_SIZE = 88;
 export const TOUCH_SIZE = 48;
 

@@ -124,13 +124,18 @@ describe('iOS', () => {
   const EXTENSION = 'ExpoWidgetsTarget';
   const sourceOf = (name) => read(`ios/${EXTENSION}/${name}.swift`);
 
-  function filesIn(phase) {
+  function filesIn(phase, target = EXTENSION) {
     const project = IOSConfig.XcodeUtils.getPbxproj(folder);
-    const { buildPhases } = project.pbxTargetByName(EXTENSION);
+    const { buildPhases } = project.pbxTargetByName(target);
     const { value } = buildPhases.find(({ comment }) => comment === phase);
     const { files } = project.hash.project.objects[`PBX${phase}BuildPhase`][value];
     return files.map(({ comment }) => comment.replace(` in ${phase}`, ''));
   }
+
+  test('has the typeface built into the app', () => {
+    expect(filesIn('Resources', 'Selge')).toContain(FONTS[0]);
+    expect(readPlist('Selge/Info.plist').UIAppFonts).toEqual([FONTS[0]]);
+  });
 
   test('has an extension with four widgets, and their fonts', () => {
     expect(filesIn('Sources')).toEqual(['index', ...NAMES].map((name) => `${name}.swift`));

@@ -8,7 +8,7 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { FONT, PALETTES } from '@/design/tokens';
+import { FONT_NAMES, PALETTES } from '@/design/tokens';
 
 import { drawingAt } from '../drawing';
 import type { Kind } from '../homeScreen';
@@ -19,7 +19,7 @@ import type { Snapshot } from '../snapshot';
 type Scheme = keyof typeof PALETTES;
 
 /** Android knows a font by its file's name. */
-const FAMILIES = { words: FONT, icons: 'weathericons-regular-webfont' };
+const FAMILIES = { words: FONT_NAMES.android, icons: 'weathericons-regular-webfont' };
 /** Android keeps this much room above a text for accents. */
 const HEADROOM_EMS = 0.2;
 const MAX_SCALE = 1.6;
