@@ -4,6 +4,8 @@ import * as v from 'valibot';
 
 import { type PastTemperature, utcDay } from '@/weather/comparisons';
 import { isFarAhead } from '@/weather/freshness';
+import { numberWithin } from '@/weather/fields';
+import { LIMITS } from '@/weather/limits';
 import type { Observation } from '@/weather/observation';
 import { round } from '@/weather/units';
 
@@ -26,6 +28,8 @@ const SheetSchema = v.object({
     v.fallback(v.array(v.nullable(v.number())), () => []),
   ),
 });
+
+const TemperatureSchema = numberWithin(LIMITS.airC);
 
 type Sheet = v.InferOutput<typeof SheetSchema>;
 
@@ -77,7 +81,7 @@ export async function readHistory(stationId: string, times: number[]): Promise<P
   return sheets.flatMap(({ day, stations, rows }) =>
     Object.entries(rows).flatMap(([minute, row]) => {
       const tenths = row[stations.indexOf(stationId)];
-      if (typeof tenths !== 'number') return [];
+      if (typeof tenths !== 'number' || !v.is(TemperatureSchema, tenths / 10)) return [];
       const time = day * millisecondsInDay + Number(minute) * millisecondsInMinute;
       return { stationId, measuredAt: new Date(time).toISOString(), tempC: tenths / 10 };
     }),

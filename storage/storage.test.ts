@@ -221,6 +221,26 @@ test('a damaged field or row costs only itself', async () => {
   expect(app.queryClient.getQueryData(['forecast'])).toBeUndefined();
 });
 
+test('a stored measurement that is impossible is never shown', async () => {
+  const measurement =
+    /("(?:\w+(?:C|Ms|Deg|Pct|Hpa|Mm)|visibilityKm|uvIndex|pm\d+|no2|o3|\d{13})":)-?[\d.]+/g;
+  const cache = phone.disk.get('selge.cache');
+  const found = [...cache.matchAll(measurement)];
+  expect(found.length).toBeGreaterThan(30);
+
+  for (const { 0: whole, 1: name, index } of found) {
+    phone.disk.set(
+      'selge.cache',
+      `${cache.slice(0, index)}${name}77777${cache.slice(index + whole.length)}`,
+    );
+    const { 'selge.cache': opened } = await contents(await launch(phone));
+    expect(JSON.stringify(opened)).not.toContain('77777');
+  }
+
+  phone.disk.set(HISTORY, phone.disk.get(HISTORY).replace('-34', '-3400'));
+  expect((await contents(await launch(phone)))[HISTORY]).toEqual([]);
+});
+
 test('favourites that could not be read are not overwritten, and open on a second try', async () => {
   const { app } = phone;
   phone.broken = /getItem selge.favourites/;

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { instant, maybeNumber } from './fields';
+import { instant, maybeWithin } from './fields';
 import { isWithin } from './freshness';
+import { LIMITS } from './limits';
 
 export const POLLUTANTS = ['pm25', 'pm10', 'no2', 'o3'] as const;
 /** From best to worst. */
@@ -14,7 +15,7 @@ export const AirReadingSchema = v.object({
   stationId: v.string(),
   /** The time of the newest value. */
   measuredAt: instant,
-  ...v.entriesFromList(POLLUTANTS, maybeNumber),
+  ...v.entriesFromList(POLLUTANTS, maybeWithin(LIMITS.pollutantUgm3)),
   /** When each value was measured. */
   times: v.object(v.entriesFromList(POLLUTANTS, v.optional(instant))),
   indexClass: v.picklist(AIR_CLASSES),

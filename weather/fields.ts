@@ -8,6 +8,8 @@ import { isCalendarDate } from './time';
 
 export const numberWithin = ([min, max]: Limits): v.GenericSchema<number> =>
   v.custom((value) => typeof value === 'number' && value >= min && value <= max);
+export const maybeWithin = (limits: Limits): v.OptionalSchema<v.GenericSchema<number>, undefined> =>
+  v.optional(numberWithin(limits));
 export const maybeNumber = v.optional(v.number());
 export const maybePhenomenon = v.optional(v.picklist(PHENOMENA));
 export const calendarDate = v.pipe(v.string(), v.check(isCalendarDate));

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { calendarDate, instant, maybeNumber, maybePhenomenon } from './fields';
+import { calendarDate, instant, maybePhenomenon, maybeWithin } from './fields';
 import { type Details, DetailsSchema, type Wind, WindSchema } from './forecastFacts';
+import { LIMITS } from './limits';
 import type { Phenomenon } from './phenomena';
 import { inTallinn } from './time';
 
@@ -19,8 +20,8 @@ const RegionNoteSchema = v.object({
   period: v.picklist(PERIODS),
   phenomenon: maybePhenomenon,
   /** The feed gives a minimum by night and a maximum by day. */
-  tempMinC: maybeNumber,
-  tempMaxC: maybeNumber,
+  tempMinC: maybeWithin(LIMITS.airC),
+  tempMaxC: maybeWithin(LIMITS.airC),
 });
 
 /** The agency's own text for a night or a day. Only the first date has the waters. */
@@ -39,16 +40,16 @@ export const WordingSchema = v.object({
 
 export const ForecastDaySchema = v.object({
   date: calendarDate,
-  nightMinC: maybeNumber,
-  nightMaxC: maybeNumber,
-  dayMinC: maybeNumber,
-  dayMaxC: maybeNumber,
+  nightMinC: maybeWithin(LIMITS.airC),
+  nightMaxC: maybeWithin(LIMITS.airC),
+  dayMinC: maybeWithin(LIMITS.airC),
+  dayMaxC: maybeWithin(LIMITS.airC),
   nightPhenomenon: maybePhenomenon,
   dayPhenomenon: maybePhenomenon,
   /** Over night and day together. */
-  windMinMs: maybeNumber,
-  windMaxMs: maybeNumber,
-  gustMs: maybeNumber,
+  windMinMs: maybeWithin(LIMITS.windMs),
+  windMaxMs: maybeWithin(LIMITS.windMs),
+  gustMs: maybeWithin(LIMITS.windMs),
   nightWind: v.optional(WindSchema),
   dayWind: v.optional(WindSchema),
   nightDetails: v.optional(DetailsSchema),

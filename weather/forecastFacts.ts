@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
-import { maybeNumber } from './fields';
+import { maybeWithin } from './fields';
+import { LIMITS } from './limits';
 import { COMPASS } from './wind';
 
 // What the forecaster's prose can tell, in no language.
 
-export const SEASIDE = [
+const SEASIDE = [
   'islands',
   'saaremaa',
   'hiiumaa',
@@ -89,14 +90,14 @@ const MentionSchema = v.object({
   possible: v.optional(v.boolean()),
   light: v.optional(v.boolean()),
   /** Of ground frost. */
-  minC: maybeNumber,
+  minC: maybeWithin(LIMITS.airC),
 });
 
 /** With one end only, it is as far as the temperature goes there: "up to 13°", "down to −18°". */
 const TemperatureSchema = v.object({
   ...ScopeSchema.entries,
-  minC: maybeNumber,
-  maxC: maybeNumber,
+  minC: maybeWithin(LIMITS.airC),
+  maxC: maybeWithin(LIMITS.airC),
 });
 
 const DirectionsSchema = v.union([v.array(v.picklist(COMPASS)), v.literal('variable')]);
@@ -108,9 +109,9 @@ const WindZoneSchema = v.object({
   broad: v.optional(v.boolean()),
   turning: v.optional(v.array(v.picklist(COMPASS))),
   force: v.optional(v.picklist(FORCES)),
-  minMs: maybeNumber,
-  maxMs: maybeNumber,
-  gustMs: maybeNumber,
+  minMs: maybeWithin(LIMITS.windMs),
+  maxMs: maybeWithin(LIMITS.windMs),
+  gustMs: maybeWithin(LIMITS.windMs),
   gustsExceed: v.optional(v.boolean()),
 });
 

@@ -1,17 +1,18 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import * as v from 'valibot';
 
-import { instant, maybeNumber, validRows } from './fields';
+import { instant, maybeWithin, validRows } from './fields';
+import { LIMITS } from './limits';
 
 const HOURS_SHOWN = 24;
 
 const HourlyPointSchema = v.object({
   time: instant,
-  tempC: maybeNumber,
-  windMs: maybeNumber,
+  tempC: maybeWithin(LIMITS.airC),
+  windMs: maybeWithin(LIMITS.windMs),
   /** MET Norway's code. Like `precipMm`, it is for the hour that starts at `time`. */
   symbol: v.optional(v.string()),
-  precipMm: maybeNumber,
+  precipMm: maybeWithin(LIMITS.precipMm),
 });
 
 export const HourlyForecastSchema = v.object({

@@ -1,23 +1,24 @@
 import * as v from 'valibot';
 
-import { instant, maybeNumber, maybePhenomenon } from './fields';
+import { instant, maybePhenomenon, maybeWithin } from './fields';
+import { LIMITS } from './limits';
 
 export const ObservationSchema = v.object({
   stationId: v.string(),
   /** An estimate: the feed stamps the request, not the measurement. */
   measuredAt: instant,
-  tempC: maybeNumber,
-  windMs: maybeNumber,
-  gustMs: maybeNumber,
-  windDirDeg: maybeNumber,
-  humidityPct: maybeNumber,
-  pressureHpa: maybeNumber,
-  visibilityKm: maybeNumber,
-  uvIndex: maybeNumber,
+  tempC: maybeWithin(LIMITS.airC),
+  windMs: maybeWithin(LIMITS.windMs),
+  gustMs: maybeWithin(LIMITS.windMs),
+  windDirDeg: maybeWithin(LIMITS.degrees),
+  humidityPct: maybeWithin(LIMITS.humidityPct),
+  pressureHpa: maybeWithin(LIMITS.pressureHpa),
+  visibilityKm: maybeWithin(LIMITS.visibilityKm),
+  uvIndex: maybeWithin(LIMITS.uvIndex),
   phenomenon: maybePhenomenon,
   /** In the last hour. */
-  precipMm: maybeNumber,
-  waterTempC: maybeNumber,
+  precipMm: maybeWithin(LIMITS.precipMm),
+  waterTempC: maybeWithin(LIMITS.waterC),
   fetchedAt: instant,
 });
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { instant, maybeNumber } from './fields';
+import { instant, maybeNumber, maybeWithin } from './fields';
+import { LIMITS } from './limits';
 
 export const ROAD_CONDITIONS = [
   'dry',
@@ -18,8 +19,8 @@ export const RoadReadingSchema = v.object({
   /** The station's name. */
   stationId: v.string(),
   measuredAt: instant,
-  surfaceTempC: maybeNumber,
-  airTempC: maybeNumber,
+  surfaceTempC: maybeWithin(LIMITS.roadC),
+  airTempC: maybeWithin(LIMITS.airC),
   condition: v.picklist(ROAD_CONDITIONS),
   /** The provider's own words, where the condition had to be assumed or could not be told. */
   unfamiliarStatus: v.optional(v.string()),

@@ -1,6 +1,6 @@
 export type Style = Record<string, string | number | undefined | false>;
 
-export function escapeText(text: string): string {
+function escapeText(text: string): string {
   return text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 

@@ -44,7 +44,6 @@ export function NowScreen(): ReactNode {
       <Pager
         stations={stations}
         index={stations.indexOf(shown)}
-
         renderPage={(station) => <Conditions station={station} feed={feed} />}
       />
     </Screen>

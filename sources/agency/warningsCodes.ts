@@ -26,7 +26,7 @@ export const AREA_CODES: Record<Area, number> = {
   'gulf-of-riga-north': 99999,
 };
 
-export const ESTONIAN_TYPES: Record<WarningType, string> = {
+const ESTONIAN_TYPES: Record<WarningType, string> = {
   Wind: 'Tugev tuul',
   'Glazed ice': 'Jäide',
   Fog: 'Udu',

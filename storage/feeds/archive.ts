@@ -4,6 +4,8 @@ import * as v from 'valibot';
 
 import { sources } from '@/sources';
 import { nearestHour, pastHours, utcDay } from '@/weather/comparisons';
+import { numberWithin } from '@/weather/fields';
+import { LIMITS } from '@/weather/limits';
 import type { Observation } from '@/weather/observation';
 import { findStation } from '@/weather/stations';
 
@@ -21,7 +23,7 @@ const ExtractSchema = v.object({
   day: v.number(),
   askAgainAt: v.number(),
   /** By the full hour, in milliseconds. */
-  temperatures: v.record(v.string(), v.number()),
+  temperatures: v.record(v.string(), numberWithin(LIMITS.airC)),
 });
 
 type Extract = v.InferOutput<typeof ExtractSchema>;
