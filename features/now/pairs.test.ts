@@ -45,6 +45,6 @@ test('UV, water and precipitation appear only when there is something to tell', 
   expect(shown({ uvIndex: 1, waterTempC: -0.2, precipMm: 0.4 }).slice(5)).toEqual([
     'Ultraviolet: UV 1',
     'Water: 0°',
-    'Precipitation, last hour: 0.4 mm',
+    'Precipitation, 1 h: 0.4 mm',
   ]);
 });

@@ -47,7 +47,7 @@ export const screens = {
     ultraviolet: 'Ultraviolet',
     uv: 'UV {{index}}',
     water: 'Water',
-    precipitation: 'Precipitation, last hour',
+    precipitation: 'Precipitation, 1 h',
     sunrise: 'Sunrise',
     sunset: 'Sunset',
     dayLength: 'Day length',

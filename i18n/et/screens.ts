@@ -50,7 +50,7 @@ export const screens: Translation<typeof english> = {
     ultraviolet: 'Ultraviolett',
     uv: 'UV {{index}}',
     water: 'Veetemperatuur',
-    precipitation: 'Viimase tunni sademed',
+    precipitation: 'Tunni sademed',
     sunrise: 'Päikesetõus',
     sunset: 'Päikeseloojang',
     dayLength: 'Päeva pikkus',
