@@ -5,7 +5,7 @@ import { stationName } from '@/i18n/names';
 import { findStation } from '@/weather/stations';
 
 import { expect, test } from './app';
-import { expectAccessible, expectSound } from './layout';
+import { expectAccessible, expectSound, findFaults } from './layout';
 
 const PATHS = [
   '/',
@@ -29,6 +29,23 @@ const PATHS = [
 ];
 
 test.describe.configure({ timeout: 300_000 });
+
+test('the check finds each kind of fault @layout', async ({ page }) => {
+  await page.setContent(`<div id="root">
+    <p style="width: 20px; overflow-wrap: anywhere">narrow</p>
+    <p style="margin-left: -30px">outside</p>
+    <p style="height: 4px; overflow: hidden">cut</p>
+    <p>under<span style="margin-left: -20px">over</span></p>
+    <button aria-label="tiny"></button>
+  </div>`);
+  expect(await page.evaluate(findFaults)).toEqual([
+    'broken: narrow',
+    'clipped: outside',
+    'clipped: cut',
+    'overlapping: under, over',
+    'small: tiny',
+  ]);
+});
 
 for (const language of LANGUAGES) {
   const { t } = localeFor({ language });

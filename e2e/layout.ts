@@ -8,7 +8,7 @@ import { expect } from './app';
  * In the page: words that leave the screen, are cut by their box, lie on another or break without a
  * hyphen, and controls too small for a thumb. What pans by design has a test id "sideways…".
  */
-function findFaults() {
+export function findFaults() {
   const faults = [];
   const shown = (element) =>
     element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
